@@ -1,0 +1,4 @@
+export * from './accounts';
+export * from './foundBusiness';
+export * from './permissions';
+export * from './records';

@@ -1,0 +1,2 @@
+export * from './raiseFlag';
+export * from './records';

@@ -1,0 +1,3 @@
+export * from './arithmetic';
+export * from './priceOrder';
+export * from './text';

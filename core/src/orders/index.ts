@@ -1,0 +1,4 @@
+export * from './lifecycle';
+export * from './newLine';
+export * from './records';
+export * from './terms';

@@ -1,0 +1,3 @@
+import {editOrder} from './editOrder';
+
+export const orderOperations = {'order.edit': editOrder};

@@ -1,0 +1,3 @@
+export * from './postPayment';
+export * from './records';
+export * from './tendering';

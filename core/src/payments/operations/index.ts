@@ -1,0 +1,3 @@
+import {takePayment} from './takePayment';
+
+export const paymentOperations = {'payment.take': takePayment};

@@ -1,0 +1,2 @@
+export * from './receiptNumber';
+export * from './records';

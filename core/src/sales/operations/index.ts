@@ -1,0 +1,3 @@
+import {completeSale} from './completeSale';
+
+export const saleOperations = {'sale.complete': completeSale};

@@ -1,0 +1,2 @@
+export * from './drawer';
+export * from './records';
