@@ -1,0 +1,51 @@
+import {homedir} from 'node:os';
+import {join, resolve} from 'node:path';
+import * as z from 'zod';
+
+/** A problem that the operator can fix. It is printed without a stack trace. */
+export class OperatorError extends Error {}
+
+const portProblem = 'must be a whole number from 0 to 65535';
+
+const schema = z.object({
+  PORT: z.coerce
+    .number(portProblem)
+    .int(portProblem)
+    .min(0, portProblem)
+    .max(65535, portProblem)
+    .default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z
+    .string()
+    .default(join(homedir(), '.multi-outlet-pos'))
+    .transform(path => resolve(path)),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .optional(),
+  PUBLIC_URL: z
+    .url({protocol: /^https?$/, error: 'must be an address such as https://pos.example.com'})
+    .optional(),
+  SIGNUP: z.enum(['open', 'closed'], 'must be "open" or "closed"').default('open'),
+  LOG_LEVEL: z
+    .enum(
+      ['silent', 'error', 'warn', 'info', 'debug'],
+      'must be silent, error, warn, info or debug',
+    )
+    .default('info'),
+});
+
+export type Settings = z.output<typeof schema>;
+
+/** Reads settings from the environment, where an empty value counts as unset. */
+export function parseEnvironment<Schema extends z.ZodType>(shape: Schema, env: NodeJS.ProcessEnv) {
+  const parsed = shape.safeParse(
+    Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
+  );
+  if (parsed.success) return parsed.data;
+  throw new OperatorError(
+    parsed.error.issues.map(issue => `${issue.path.join('.')} ${issue.message}`).join('\n'),
+  );
+}
+
+export const readSettings = (env: NodeJS.ProcessEnv): Settings => parseEnvironment(schema, env);

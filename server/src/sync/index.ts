@@ -1,0 +1,67 @@
+import {field, LIMITS, pushRequestSchema, SERVER_RESTORED, type PushReply} from '@pos/core';
+import * as z from 'zod';
+import {requireOutlet, signedOut} from '../accounts/caller';
+import {staffCaller} from '../accounts/guard';
+import {signInsOn} from '../accounts/sessions';
+import type {Area} from '../area';
+import {outletsOf} from '../business/outlets';
+import type {Db} from '../db/tables';
+import {ApiError, notAllowed} from '../http/errors';
+import {decodeCursor, predatesRestore} from './cursor';
+import {Intake} from './intake';
+import {pullPage} from './pull';
+
+const pullQuerySchema = z.object({
+  since: field
+    .text(500)
+    .optional()
+    .describe('The cursor of the last page. Leave it out to start over.'),
+  outletId: field.id.optional().describe("By default the cursor's outlet, or the caller's first."),
+});
+
+const readBusiness = (db: Db, id: string) =>
+  db.selectFrom('businesses').selectAll().where('id', '=', id).executeTakeFirstOrThrow(signedOut);
+
+export const syncArea: Area = {
+  routes(api, services) {
+    const intake = new Intake(services);
+
+    api.post(
+      '/sync/push',
+      {config: {access: 'staff'}, bodyLimit: LIMITS.pushBytes, schema: {body: pushRequestSchema}},
+      async (request): Promise<PushReply> => {
+        const caller = staffCaller(request);
+        const {cursor, operations} = request.body;
+        if (
+          cursor &&
+          predatesRestore(decodeCursor(cursor), await readBusiness(services.db, caller.businessId))
+        ) {
+          throw new ApiError(
+            409,
+            SERVER_RESTORED,
+            'The server was restored. Send the kept operations again.',
+          );
+        }
+        const signIns = await signInsOn(services, caller.deviceId);
+        return {results: await intake.receive({...caller, signIns}, operations)};
+      },
+    );
+
+    api.get(
+      '/sync/pull',
+      {config: {access: 'staff'}, schema: {querystring: pullQuerySchema}},
+      async (request, reply) => {
+        const caller = staffCaller(request);
+        const since = request.query.since ? decodeCursor(request.query.since) : undefined;
+        const outletId =
+          request.query.outletId ?? since?.outletId ?? (await outletsOf(services, caller))[0]?.id;
+        if (!outletId) throw notAllowed();
+        const outlet = await requireOutlet(services, caller, outletId);
+        const business = await readBusiness(services.db, caller.businessId);
+        return reply
+          .type('application/json')
+          .send(await pullPage(services, business, outlet, since));
+      },
+    );
+  },
+};
