@@ -1,0 +1,3 @@
+import type {Texts} from '../startI18n';
+
+export const offerTexts = {} satisfies Texts;

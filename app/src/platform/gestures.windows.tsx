@@ -1,0 +1,2 @@
+// Gesture Handler's root view throws on Windows.
+export {View as GestureRoot} from 'react-native';

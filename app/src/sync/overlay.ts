@@ -1,0 +1,56 @@
+import {
+  readsOf,
+  Refusal,
+  replayOperation,
+  splitKey,
+  Workspace,
+  type AnyRecord,
+  type Draft,
+  type Kind,
+} from '@pos/core';
+import type {Queued} from './outbox';
+import type {Shelf} from './shelf';
+
+/** What the device's unconfirmed operations make of the server's records. It is never stored. */
+export class Overlay {
+  readonly workspace: Workspace;
+  readonly byKind = new Map<Kind, Map<string, AnyRecord | null>>();
+
+  private constructor(shelf: Shelf) {
+    this.workspace = new Workspace(shelf);
+  }
+
+  static async replay(shelf: Shelf, queue: readonly Queued[], deviceId: string): Promise<Overlay> {
+    const overlay = new Overlay(shelf);
+    const operations = queue.flatMap(({checked, status}) =>
+      checked && status !== 'parked' ? [checked] : [],
+    );
+    await overlay.workspace.prefetch(operations.flatMap(readsOf));
+    for (const operation of operations) {
+      try {
+        overlay.keep(
+          await overlay.workspace.draft(books => replayOperation(operation, deviceId, books)),
+        );
+      } catch (error) {
+        // It no longer fits what the server has, and the server will say so.
+        if (!(error instanceof Refusal)) throw error;
+      }
+    }
+    return overlay;
+  }
+
+  /** Returns the kinds that changed. */
+  keep(draft: Draft): Set<Kind> {
+    this.workspace.keep(draft);
+    const kinds = new Set<Kind>();
+    for (const [key, record] of draft.writes) {
+      const [kind, id] = splitKey(key);
+      this.byKind.set(
+        kind,
+        (this.byKind.get(kind) ?? new Map<string, AnyRecord | null>()).set(id, record),
+      );
+      kinds.add(kind);
+    }
+    return kinds;
+  }
+}

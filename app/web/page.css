@@ -1,0 +1,25 @@
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('./generated/icons.woff2') format('woff2');
+  font-display: block;
+}
+
+html,
+body,
+#root {
+  display: flex;
+  flex-direction: column;
+  height: 100%;
+  overflow: hidden;
+  background: #0f172a;
+}
+
+* {
+  scrollbar-width: thin;
+  scrollbar-color: #64748b transparent;
+}
+
+:focus-visible {
+  outline: 2px solid rgb(var(--ink));
+  outline-offset: -2px;
+}

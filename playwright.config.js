@@ -1,0 +1,19 @@
+import {defineConfig} from '@playwright/test';
+import {findChromium} from './scripts/testTools.mjs';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 180_000,
+  expect: {timeout: 20_000},
+  reporter: 'list',
+  use: {
+    locale: 'en-US',
+    viewport: {width: 1280, height: 800},
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {executablePath: findChromium(), args: ['--disable-quic']},
+  },
+});
