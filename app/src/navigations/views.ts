@@ -4,6 +4,7 @@ import {useTill} from '../context/TillContext';
 import {businessViews} from './business/views';
 import {memberViews} from './members/views';
 import {offerViews} from './offers/views';
+import {paymentViews} from './payment/views';
 import {privacyViews} from './privacy/views';
 import {productViews} from './products/views';
 import {reportViews} from './reports/views';
@@ -35,6 +36,7 @@ const VIEWS: ViewEntry[] = [
   ...memberViews,
   ...offerViews,
   ...businessViews,
+  ...paymentViews,
   ...syncViews,
   ...privacyViews,
   {

@@ -1,3 +1,4 @@
+export * from './codes';
 export * from './prices';
 export * from './records';
 export * from './search';

@@ -1,0 +1,3 @@
+import type {ViewEntry} from '../view';
+
+export const paymentViews: ViewEntry[] = [];
