@@ -8,7 +8,7 @@ import {
 import {Clipboard} from 'react-native';
 import type {FileType, OutgoingFile, PickedFile} from './files';
 
-const EXTENSIONS: Record<FileType, string[]> = {
+const EXTENSIONS: Record<FileType, `.${string}`[]> = {
   csv: ['.csv', '.txt'],
   image: ['.png', '.jpg', '.jpeg', '.webp'],
 };
