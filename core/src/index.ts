@@ -14,6 +14,7 @@ export * from './records';
 export * from './reports';
 export * from './sales';
 export * from './shifts';
+export * from './shop';
 export * from './stock';
 export * from './tables';
 export * from './time';

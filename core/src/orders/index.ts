@@ -1,4 +1,5 @@
 export * from './lifecycle';
+export {afterMerges, droppedByMerge, isEditable} from './movingLines';
 export * from './newLine';
 export * from './records';
 export * from './terms';

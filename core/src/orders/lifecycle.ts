@@ -1,5 +1,5 @@
 import {priceOrder} from '../money';
-import type {Books} from '../operations/books';
+import {outletTopic, type Books} from '../operations/books';
 import type {Operation} from '../operations/defineOperation';
 import type {Order} from './records';
 import type {OrderLine, Terms} from './terms';
@@ -22,6 +22,7 @@ export function blankOrder(
     terms,
     lines: [],
     trail: {},
+    offshoots: {},
     payments: [],
     split: null,
     lockedBy: null,
@@ -36,8 +37,31 @@ export function blankOrder(
   };
 }
 
+export const guestTopic = (orderId: string) => `order:${orderId}`;
+
+/** Whether a seller still has something to do with it. */
+export const isBeingServed = ({fulfilment}: Order) =>
+  fulfilment === 'pending_accept' || fulfilment === 'accepted' || fulfilment === 'ready';
+
+/** Payment and fulfilment are tracked apart; this is the one word for both. */
+export function orderStatus({fulfilment, outcome}: Order) {
+  if (outcome === 'void' && fulfilment !== 'rejected') return 'void';
+  return fulfilment ?? outcome ?? 'open';
+}
+export type OrderStatus = ReturnType<typeof orderStatus>;
+
 /** Every change to an order goes through here, which files it once it needs no more attention. */
 export function saveOrder(books: Books, {at, day}: Moment, order: Order): void {
-  const closedOn = order.outcome === null ? null : (order.closedOn ?? day);
-  books.put('order', {...order, updatedAt: at, closedOn});
+  const done = order.outcome === 'void' || (order.outcome !== null && !isBeingServed(order));
+  const before = books.get('order', order.id);
+  books.put('order', {...order, updatedAt: at, closedOn: done ? (order.closedOn ?? day) : null});
+  if (order.fulfilment === null) return;
+
+  const payload = {orderId: order.id, status: orderStatus(order)};
+  if (!before) books.announce({topic: outletTopic(order.outletId), event: 'order:new', payload});
+  else if (before.fulfilment !== order.fulfilment || before.outcome !== order.outcome) {
+    for (const topic of [outletTopic(order.outletId), guestTopic(order.id)]) {
+      books.announce({topic, event: 'order:status', payload});
+    }
+  }
 }

@@ -10,12 +10,15 @@ export interface Order {
   id: string;
   outletId: string;
   source: OrderSource;
+  /** Its table, then the tables joined into that one. */
   tableIds: string[];
   terms: Terms;
-  /** The lines that are still unpaid. */
+  /** Unpaid while the order is open. Afterwards, the lines with which it ended. */
   lines: OrderLine[];
   /** Where lines that left went, so that an operation made before they left still finds them. */
   trail: Record<string, {orderId: string} | {saleId: string}>;
+  /** The lines that were split off each line's quantity. */
+  offshoots: Record<string, string[]>;
   /** Payments taken so far and not handed back. They lock the lines and terms. */
   payments: Payment[];
   split: Split | null;
@@ -42,7 +45,15 @@ export interface Contact extends z.infer<typeof contactFields> {
   day: string;
 }
 
+/** Open, and a cashier's to work on. A guest's order is that only once it is accepted. */
+export const isBill = (order: Order) =>
+  order.outcome === null && order.fulfilment !== 'pending_accept';
+
 export const orderKinds = {
-  order: defineKind<Order>({reach: 'outlet', filedOn: order => order.closedOn}),
+  order: defineKind<Order>({
+    reach: 'outlet',
+    filedOn: order => order.closedOn,
+    parent: order => (isBill(order) ? (order.tableIds[0] ?? null) : null),
+  }),
   contact: defineKind<Contact>({reach: 'outlet', filedOn: contact => contact.day}),
 };

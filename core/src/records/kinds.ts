@@ -8,6 +8,7 @@ import {paymentKinds} from '../payments/records';
 import {privacyKinds} from '../privacy/records';
 import {saleKinds} from '../sales/records';
 import {shiftKinds} from '../shifts/records';
+import {shopKinds} from '../shop/records';
 import {stockKinds} from '../stock/records';
 import {tableKinds} from '../tables/records';
 import type {AnyRecord, Placement} from './defineKind';
@@ -23,6 +24,7 @@ const KINDS = {
   ...privacyKinds,
   ...saleKinds,
   ...shiftKinds,
+  ...shopKinds,
   ...stockKinds,
   ...tableKinds,
 };

@@ -1,1 +1,2 @@
 export * from './records';
+export {byLabel, oldestFirst, tableState, type TableState} from './seating';

@@ -1,0 +1,2 @@
+export {nextStepsOf, type SellerStep} from './operations/advanceOrder';
+export * from './records';
