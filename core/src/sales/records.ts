@@ -12,6 +12,11 @@ interface LineCosts {
   costs: (number | null)[];
 }
 
+export interface TenderAmount {
+  tender: Tender;
+  amount: number;
+}
+
 interface Till {
   outletId: string;
   terminalId: string;
@@ -49,7 +54,7 @@ export interface Refund extends Till {
   lines: SaleLine[];
   total: number;
   /** They add up to the total. */
-  tenders: {tender: Tender; amount: number}[];
+  tenders: TenderAmount[];
   reason: string;
   restocked: boolean;
   backOffice?: LineCosts;
