@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type {Announcement} from '../operations/books';
 import * as field from '../records/fields';
 import {TIME_ZONES, type TimeZone} from '../time';
 import type {Role} from './permissions';
@@ -15,6 +16,11 @@ export const loginSchema = z.object({
 });
 
 export const registerSchema = loginSchema.extend({password: newPasswordField, name: field.name});
+
+export const passwordChangeSchema = z.object({
+  currentPassword: loginSchema.shape.password,
+  newPassword: newPasswordField,
+});
 
 export const refreshSchema = z.object({refreshToken: field.text(200)});
 
@@ -51,3 +57,12 @@ export interface AccessClaims {
 export interface OutletChoice extends Outlet {
   terminals: Terminal[];
 }
+
+export const accountTopic = (accountId: string) => `account:${accountId}`;
+
+/** Closes a person's sockets on every server. Each reconnects only with the rights it has now. */
+export const accessChanged = (accountId: string): Announcement => ({
+  topic: accountTopic(accountId),
+  event: 'access:changed',
+  payload: {},
+});

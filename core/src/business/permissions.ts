@@ -1,6 +1,7 @@
 import type {Staff} from './records';
 
-export const ROLES = ['owner', 'cashier', 'stock', 'seller', 'crm'] as const;
+export const EMPLOYEE_ROLES = ['cashier', 'stock', 'seller', 'crm'] as const;
+export const ROLES = ['owner', ...EMPLOYEE_ROLES] as const;
 export type Role = (typeof ROLES)[number];
 
 /** What the owner can add to one person's role. */
@@ -16,7 +17,7 @@ export const GRANTABLE_PERMISSIONS = [
 export const PERMISSIONS = [...GRANTABLE_PERMISSIONS, 'manage'] as const;
 export type Permission = (typeof PERMISSIONS)[number];
 
-const ROLE_PERMISSIONS: Record<Role, readonly Permission[]> = {
+export const ROLE_PERMISSIONS: Record<Role, readonly Permission[]> = {
   owner: PERMISSIONS,
   cashier: ['sell'],
   stock: ['stock'],
@@ -31,7 +32,7 @@ export interface Grant {
   outletIds: string[];
 }
 
-export const worksAt = (grant: Grant, outletId: string) =>
+export const worksAt = (grant: {role: Role | null; outletIds: string[]}, outletId: string) =>
   grant.role === 'owner' || grant.outletIds.includes(outletId);
 
 function allows(grant: Grant, anyOf: readonly Permission[], outletId?: string): boolean {

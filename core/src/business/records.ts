@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {defineKind} from '../records/defineKind';
 import * as field from '../records/fields';
 import {TIME_ZONES} from '../time';
-import type {Grant} from './permissions';
+import {EMPLOYEE_ROLES, GRANTABLE_PERMISSIONS, type Grant} from './permissions';
 
 export const businessFields = z.object({
   name: field.name,
@@ -53,6 +53,13 @@ export const OUTLET_DEFAULTS = {
 export const terminalFields = z.object({outletId: field.id, name: field.name, active: z.boolean()});
 export type Terminal = z.infer<typeof terminalFields> & {id: string};
 
+export const grantFields = z.object({
+  role: z.enum(EMPLOYEE_ROLES),
+  extraPermissions: z.array(z.enum(GRANTABLE_PERMISSIONS)).max(GRANTABLE_PERMISSIONS.length),
+  outletIds: z.array(field.id).min(1).max(500),
+});
+export const staffFields = grantFields.extend({active: z.boolean()});
+
 /** `id` is also the id of the person's account. */
 export interface Staff extends Grant {
   id: string;
@@ -65,6 +72,9 @@ export interface Staff extends Grant {
 export const businessKinds = {
   business: defineKind<Business>({reach: 'business'}),
   outlet: defineKind<Outlet>({reach: 'business'}),
-  terminal: defineKind<Terminal>({reach: 'business'}),
+  terminal: defineKind<Terminal>({
+    reach: 'business',
+    parent: terminal => (terminal.active ? terminal.outletId : null),
+  }),
   staff: defineKind<Staff>({reach: 'business'}),
 };

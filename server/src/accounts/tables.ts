@@ -1,3 +1,4 @@
+import type {DevicePlatform} from '@pos/core';
 import type {Migration} from 'kysely';
 
 declare module '../db/tables' {
@@ -18,6 +19,28 @@ declare module '../db/tables' {
       /** Moves forward with every refresh; 0 once the sign-in was ended. */
       expires_at: number;
     };
+    devices: {
+      business_id: string;
+      id: string;
+      outlet_id: string | null;
+      terminal_id: string | null;
+      platform: DevicePlatform | null;
+      last_contact_at: number;
+      pending: number;
+      parked: number;
+      revoked_at: number | null;
+    };
+    /** Removed when used, withdrawn or long expired. */
+    invites: {
+      business_id: string;
+      id: string;
+      email: string;
+      /** JSON: the role, added permissions and outlets. */
+      rights: string;
+      code_hash: string;
+      expires_at: number;
+    };
+    password_resets: {account_id: string; code_hash: string; expires_at: number};
   }
 }
 
@@ -49,6 +72,41 @@ export const accountMigrations: Record<string, Migration> = {
         .execute();
       await schema.createIndex('sessions_by_device').on('sessions').column('device_id').execute();
       await schema.createIndex('sessions_by_account').on('sessions').column('account_id').execute();
+    },
+  },
+  '040_devices_and_codes': {
+    async up({schema}) {
+      await schema
+        .createTable('devices')
+        .addColumn('business_id', 'text', column => column.notNull())
+        .addColumn('id', 'text', column => column.notNull())
+        .addColumn('outlet_id', 'text')
+        .addColumn('terminal_id', 'text')
+        .addColumn('platform', 'text')
+        .addColumn('last_contact_at', 'bigint', column => column.notNull())
+        .addColumn('pending', 'integer', column => column.notNull())
+        .addColumn('parked', 'integer', column => column.notNull())
+        .addColumn('revoked_at', 'bigint')
+        .addPrimaryKeyConstraint('devices_key', ['business_id', 'id'])
+        .execute();
+      await schema
+        .createTable('invites')
+        .addColumn('business_id', 'text', column => column.notNull())
+        .addColumn('id', 'text', column => column.notNull())
+        .addColumn('email', 'text', column => column.notNull())
+        .addColumn('rights', 'text', column => column.notNull())
+        .addColumn('code_hash', 'text', column => column.notNull().unique())
+        .addColumn('expires_at', 'bigint', column => column.notNull())
+        .addPrimaryKeyConstraint('invites_key', ['business_id', 'email'])
+        .execute();
+      await schema
+        .createTable('password_resets')
+        .addColumn('account_id', 'text', column =>
+          column.primaryKey().references('accounts.id').onDelete('cascade'),
+        )
+        .addColumn('code_hash', 'text', column => column.notNull().unique())
+        .addColumn('expires_at', 'bigint', column => column.notNull())
+        .execute();
     },
   },
 };

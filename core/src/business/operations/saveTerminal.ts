@@ -13,5 +13,8 @@ export const saveTerminal = defineEdit({
     if (previous && previous.outletId !== next.outletId) {
       throw new Refusal('other_outlet', {kind: 'terminal'});
     }
+    if (previous?.active && !next.active && books.children('terminal', next.outletId).length < 2) {
+      throw new Refusal('last_terminal');
+    }
   },
 });
