@@ -1,4 +1,5 @@
 export * from './codes';
+export * from './edits';
 export * from './prices';
 export * from './records';
 export * from './search';

@@ -4,7 +4,7 @@ import {stockId, type StockLevel, type StockMovement} from './records';
 
 type Item = Pick<StockMovement, 'outletId' | 'productId' | 'variantId'>;
 
-function levelOf(books: Reader, {outletId, productId, variantId}: Item): StockLevel {
+export function stockLevelOf(books: Reader, {outletId, productId, variantId}: Item): StockLevel {
   const id = stockId(outletId, variantId);
   return (
     books.get('stock', id) ?? {
@@ -21,7 +21,7 @@ function levelOf(books: Reader, {outletId, productId, variantId}: Item): StockLe
 
 /** The outlet's moving average cost. Only the server knows it. */
 export const unitCostOf = (books: Reader, item: Item) =>
-  levelOf(books, item).backOffice?.unitCost ?? null;
+  stockLevelOf(books, item).backOffice?.unitCost ?? null;
 
 function averageCost(level: StockLevel, qtyMilli: number, unitCost: number): number {
   const held = level.backOffice?.unitCost;
@@ -39,7 +39,7 @@ function averageCost(level: StockLevel, qtyMilli: number, unitCost: number): num
  * before a count restates that count's difference and leaves the level alone.
  */
 export function postMovement(books: Books, movement: StockMovement): void {
-  const level = {...levelOf(books, movement)};
+  const level = {...stockLevelOf(books, movement)};
   const bringsCost = movement.type === 'purchase' || movement.type === 'transfer_in';
   if (bringsCost && movement.unitCost !== null) {
     level.backOffice = {unitCost: averageCost(level, movement.qtyMilli, movement.unitCost)};
@@ -62,8 +62,13 @@ export function postCount(
   books: Books,
   count: Omit<StockMovement, 'type' | 'qtyMilli'> & {countedMilli: number},
 ) {
-  const level = levelOf(books, count);
+  const level = stockLevelOf(books, count);
   const later = count.at < level.movedAt ? books.children('movement', level.id, count.at) : [];
   const onBooksThen = level.qtyMilli - sum(later, movement => movement.qtyMilli);
   postMovement(books, {...count, type: 'take', qtyMilli: count.countedMilli - onBooksThen});
+}
+
+/** Sets a cost that no purchase gave, such as an imported one. */
+export function setUnitCost(books: Books, item: Item, unitCost: number): void {
+  books.put('stock', {...stockLevelOf(books, item), backOffice: {unitCost}});
 }

@@ -1,11 +1,14 @@
 import {defineKind} from '../records/defineKind';
 
-/** The running sum of one variant's movements at one outlet. */
-export interface StockLevel {
-  id: string;
-  outletId: string;
+export interface StockItem {
   productId: string;
   variantId: string;
+}
+
+/** The running sum of one variant's movements at one outlet. */
+export interface StockLevel extends StockItem {
+  id: string;
+  outletId: string;
   qtyMilli: number;
   /** The dates of the latest movement and the latest count; 0 before the first. */
   movedAt: number;
@@ -17,11 +20,9 @@ export interface StockLevel {
 export type MovementType =
   'purchase' | 'sale' | 'take' | 'transfer_out' | 'transfer_in' | 'adjust' | 'void';
 
-export interface StockMovement {
+export interface StockMovement extends StockItem {
   id: string;
   outletId: string;
-  productId: string;
-  variantId: string;
   type: MovementType;
   /** Signed. For a take, the difference that the count found. */
   qtyMilli: number;
@@ -29,6 +30,8 @@ export interface StockMovement {
   unitCost: number | null;
   /** The sale, refund or stock form that caused it. */
   refId: string;
+  /** For a transfer, the outlet at its other end. */
+  otherOutletId?: string;
   reason: string;
   at: number;
   day: string;
