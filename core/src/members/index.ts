@@ -1,2 +1,4 @@
+export * from './phone';
 export * from './points';
 export * from './records';
+export * from './search';

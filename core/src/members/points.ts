@@ -1,10 +1,21 @@
 import {raiseFlag, type Occasion} from '../flags/raiseFlag';
 import type {Books, Reader} from '../operations/books';
+import {Refusal} from '../operations/refusal';
 import type {Member, PointEntry} from './records';
 
 export function resolveMember(books: Reader, id: string): Member | undefined {
   const member = books.get('member', id);
   return member?.aliasOf ? books.get('member', member.aliasOf) : member;
+}
+
+export function mustResolveMember(books: Reader, id: string): Member {
+  const member = resolveMember(books, id);
+  if (!member) throw new Refusal('not_found', {kind: 'member'});
+  return member;
+}
+
+export function requireActiveMember(books: Reader, id: string): void {
+  if (mustResolveMember(books, id).erased) throw new Refusal('member_erased');
 }
 
 export const pointsEarnedOn = (total: number, earnPer: number) =>

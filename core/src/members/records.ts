@@ -1,11 +1,14 @@
 import * as z from 'zod';
 import {defineKind} from '../records/defineKind';
 import * as field from '../records/fields';
+import {phoneField} from './phone';
+
+export const memberFields = z.object({name: field.name, phone: phoneField});
 
 export interface Member {
   id: string;
   name: string;
-  /** Digits with the country code, such as 62812…; empty once erased. */
+  /** As `normalizePhone` gives it, such as 62812…; empty on an alias, and once erased. */
   phone: string;
   /** The running sum of the member's point entries. */
   points: number;
@@ -26,6 +29,23 @@ export interface PointEntry {
   at: number;
   day: string;
   by: string;
+}
+
+const MOST_POINTS = 1_000_000_000;
+
+export const adjustmentFields = z.object({
+  delta: z
+    .int()
+    .min(-MOST_POINTS)
+    .max(MOST_POINTS)
+    .refine(delta => delta !== 0, 'must not be 0'),
+  reason: field.name,
+});
+
+/** A page of a member's ledger, newest first. */
+export interface PointHistory {
+  entries: PointEntry[];
+  more: boolean;
 }
 
 /** Rupiah spent per point earned, and rupiah per point redeemed. 0 turns either off. */

@@ -1,2 +1,4 @@
+export * from './eligibility';
 export * from './records';
+export * from './voucherCodes';
 export * from './voucherUse';

@@ -31,12 +31,20 @@ export interface Voucher {
   id: string;
   promotionId: string;
   batchId: string;
+  /** The last business day on which it can be used. */
   expiresOn: string;
+  /** The member to whom it was given. Whoever holds the code can use it. */
+  memberId?: string;
   usedSaleId: string | null;
 }
 
+export const MOST_VOUCHERS_PER_BATCH = 1000;
+/** As many as an order's terms can carry. */
+export const MOST_FEES = 50;
+export const CHARGED_FEES = 'charged';
+
 export const offerKinds = {
-  fee: defineKind<Fee>({reach: 'business'}),
+  fee: defineKind<Fee>({reach: 'business', parent: fee => (fee.hidden ? null : CHARGED_FEES)}),
   promotion: defineKind<Promotion>({reach: 'business'}),
   voucher: defineKind<Voucher>({reach: 'business'}),
 };

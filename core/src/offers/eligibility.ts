@@ -1,0 +1,48 @@
+import type {Reader} from '../operations/books';
+import {Refusal} from '../operations/refusal';
+import type {Terms} from '../orders/terms';
+import type {Promotion} from './records';
+
+export interface OfferMoment {
+  outletId: string;
+  /** The outlet's business day. */
+  day: string;
+}
+
+/** Why a promotion does not run here and now, or null when it does. */
+export function promotionObstacle(promotion: Promotion, {outletId, day}: OfferMoment) {
+  if (promotion.hidden) return 'withdrawn';
+  if (day < promotion.startsOn) return 'not_started';
+  if (day > promotion.endsOn) return 'expired';
+  const {outletIds} = promotion;
+  return outletIds.length === 0 || outletIds.includes(outletId) ? null : 'other_outlet';
+}
+
+/** The promotions that a cashier may pick without a code. */
+export const choosablePromotions = (promotions: readonly Promotion[], moment: OfferMoment) =>
+  promotions.filter(offer => !offer.needsVoucher && promotionObstacle(offer, moment) === null);
+
+/** A promotion as an order's terms copy it. */
+export const offerTerms = ({id, name, kind, value, minSpend}: Promotion) => ({
+  id,
+  name,
+  kind,
+  value,
+  minSpend,
+});
+
+/** What a code gives an order, or the `voucher_…` refusal that says why it gives nothing. */
+export function checkVoucher(
+  books: Reader,
+  typed: string,
+  moment: OfferMoment,
+): NonNullable<Terms['voucher']> | Refusal {
+  const code = typed.trim().toUpperCase();
+  const voucher = books.get('voucher', code);
+  const promotion = voucher && books.get('promotion', voucher.promotionId);
+  if (!voucher || !promotion) return new Refusal('voucher_unknown', {code});
+  if (voucher.usedSaleId !== null) return new Refusal('voucher_used', {code});
+  const obstacle =
+    moment.day > voucher.expiresOn ? 'expired' : promotionObstacle(promotion, moment);
+  return obstacle ? new Refusal(`voucher_${obstacle}`, {code}) : {...offerTerms(promotion), code};
+}
