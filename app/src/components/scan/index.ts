@@ -1,0 +1,2 @@
+export {ScanButton} from './ScanButton';
+export {useKeyboardScanner} from './useKeyboardScanner';

@@ -1,0 +1,1 @@
+export const mayUseCamera = (): Promise<boolean> => Promise.resolve(false);
