@@ -1,4 +1,4 @@
-import {cashPayment, LOYALTY_ID, paidSoFar, Refusal, type Payment} from '@pos/core';
+import {cashPayments, LOYALTY_ID, paidSoFar, Refusal, type Payment} from '@pos/core';
 import {showFailure} from '../components/notices';
 import {useTill} from '../context/TillContext';
 import {newId} from '../utils/newId';
@@ -22,10 +22,10 @@ export function useCheckout(cart: CartOrder) {
       return null;
     }
     const {orderId, saleId, terms, lines, priced} = cart;
-    const payments: Payment[] =
-      due === 0
-        ? taken
-        : [...taken, {id: newId(), shiftId: shift.id, ...cashPayment(due, tendered)}];
+    const payments: Payment[] = [
+      ...taken,
+      ...cashPayments(due, tendered, 0).map(part => ({id: newId(), shiftId: shift.id, ...part})),
+    ];
     const stored = await submit(nextReceiptNo => [
       {
         id: saleId,

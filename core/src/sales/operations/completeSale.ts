@@ -1,16 +1,17 @@
 import * as z from 'zod';
 import {pointsEarnedOn, postPoints} from '../../members/points';
-import {commissionOn, sum, timesQuantity} from '../../money';
+import {commissionOn, timesQuantity} from '../../money';
 import {spendVoucher} from '../../offers/voucherUse';
-import type {Books} from '../../operations/books';
+import {getAtOutlet, type Books} from '../../operations/books';
 import {defineOperation, type Operation} from '../../operations/defineOperation';
 import {Refusal} from '../../operations/refusal';
 import {closeSoldLines} from '../../orders/closeSoldLines';
 import {priceOf} from '../../orders/lifecycle';
 import {lineSchema, ORDER_SOURCES, termsSchema} from '../../orders/terms';
-import {postPayment} from '../../payments/postPayment';
-import {paymentSchema} from '../../payments/records';
-import {paidSoFar} from '../../payments/tendering';
+import {requirePayableOrder, requireTakeable} from '../../payments/guards';
+import {flagDueBack, postSalePayments} from '../../payments/postPayment';
+import {MOST_PAYMENTS, paymentSchema, splitSchema} from '../../payments/records';
+import {paidSoFar, pointsRedeemed} from '../../payments/tendering';
 import {keyOf, LIMITS} from '../../records';
 import * as field from '../../records/fields';
 import {changeShift, requireOpenShift} from '../../shifts/drawer';
@@ -31,7 +32,9 @@ const schema = z.object({
   terms: termsSchema,
   lines: z.array(lineSchema).min(1).max(LIMITS.orderLines).refine(distinct, 'ids must differ'),
   /** Every payment of the order, also those sent earlier. */
-  payments: z.array(paymentSchema).max(200).refine(distinct, 'ids must differ'),
+  payments: z.array(paymentSchema).max(MOST_PAYMENTS).refine(distinct, 'ids must differ'),
+  /** Kept so that each bill's receipt can be printed again. */
+  split: splitSchema.optional(),
   /** The total on the receipt. The lines and terms must give it, and the payments must add up to it. */
   total: field.rupiah,
   /** The loyalty rate as the till knew it. */
@@ -95,18 +98,16 @@ function takeStock(books: Books, {id: refId, outletId, at, day, cashierId, lines
 }
 
 function settlePayments(books: Books, op: Completion, sale: Sale) {
-  for (const payment of sale.payments) {
-    if (postPayment(books, op, sale.orderId, payment)) continue;
-    changeShift(books, op, payment.shiftId, shift => ({
-      loosePaymentIds: shift.loosePaymentIds.filter(id => id !== payment.id),
-    }));
-  }
+  postSalePayments(books, op, sale.orderId, sale.payments);
+  // A code that was paid while the till, not knowing, took another tender.
+  for (const {id, tender} of getAtOutlet(books, 'order', sale.orderId, op.outletId)?.payments ?? [])
+    if (tender === 'qris_dynamic') flagDueBack(books, op, id);
   changeShift(books, op, sale.shiftId, shift => ({saleCount: shift.saleCount + 1}));
 }
 
 function settlePoints(books: Books, op: Completion, sale: Sale) {
   const {memberId} = sale.terms;
-  const redeemed = sum(sale.payments, payment => payment.points ?? 0);
+  const redeemed = pointsRedeemed(sale.payments);
   if (!memberId) {
     if (redeemed > 0) throw new Refusal('points_need_member');
     return;
@@ -131,9 +132,11 @@ export const completeSale = defineOperation({
     ...lines.map(line => keyOf('stock', stockId(outletId, line.variantId))),
     ...payments.map(payment => keyOf('payment', payment.id)),
   ],
-  guard({data}, books) {
-    requireOpenShift(books, data.shiftId);
-    if (books.get('order', data.orderId)?.outcome) throw new Refusal('order_closed');
+  guard(op, books) {
+    const {orderId, shiftId, terms, payments} = op.data;
+    requireOpenShift(books, shiftId);
+    if (books.get('order', orderId)) requirePayableOrder(books, op, orderId);
+    requireTakeable(books, terms.memberId, payments);
   },
   effect(op, books) {
     if (books.get('sale', op.id)) return;
@@ -141,8 +144,8 @@ export const completeSale = defineOperation({
     const {voucher} = sale.terms;
     const voucherWasFree =
       !voucher || sale.voucherDiscount === 0 || spendVoucher(books, op, voucher.code, sale.id);
-    const linesWereOpen = closeSoldLines(books, op, sale);
     settlePayments(books, op, sale);
+    const linesWereOpen = closeSoldLines(books, op, sale);
     settlePoints(books, op, sale);
     const costs = takeStock(books, sale);
     books.put('sale', {...sale, conflict: !voucherWasFree || !linesWereOpen, backOffice: {costs}});
