@@ -65,6 +65,8 @@ export interface Staff extends Grant {
   id: string;
   name: string;
   active: boolean;
+  /** The person deleted their account. The name is then a numbered stand-in. */
+  erased?: boolean;
   /** Earlier rights, under which facts queued at the time are still accepted. */
   pastGrants: Grant[];
 }

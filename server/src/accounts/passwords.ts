@@ -1,24 +1,28 @@
 import {randomUUID} from 'node:crypto';
 import {hash, verify} from '@node-rs/argon2';
-import type {Db} from '../db/tables';
+import type {Db, Tables} from '../db/tables';
 import {ApiError} from '../http/errors';
 
 export const hashPassword = (password: string) => hash(password);
 
-export async function createAccount(
+interface NewAccount {
+  email: string;
+  name: string;
+  password: string;
+}
+
+export async function createAccount(db: Db, {email, name, password}: NewAccount) {
+  return insertAccount(db, {email, name, password_hash: await hashPassword(password)});
+}
+
+/** For use inside a transaction, which should not wait for a password to be hashed. */
+export async function insertAccount(
   db: Db,
-  person: {email: string; name: string; password: string},
+  account: Omit<Tables['accounts'], 'id' | 'business_id'>,
 ) {
-  const {email, name, password} = person;
   const created = await db
     .insertInto('accounts')
-    .values({
-      id: randomUUID(),
-      business_id: null,
-      email,
-      name,
-      password_hash: await hashPassword(password),
-    })
+    .values({...account, id: randomUUID(), business_id: null})
     .onConflict(conflict => conflict.column('email').doNothing())
     .returning('id')
     .executeTakeFirst();

@@ -1,6 +1,11 @@
 import {createHash, randomBytes, randomUUID} from 'node:crypto';
-import {DAY_MS, type AccessClaims, type Delivery, type Tokens} from '@pos/core';
+import {accessChanged, DAY_MS, type AccessClaims, type Delivery, type Tokens} from '@pos/core';
+import type {Expression, ExpressionBuilder, SqlBool} from 'kysely';
+import type {Tables} from '../db/tables';
 import type {Api} from '../http/api';
+import {ApiError} from '../http/errors';
+import {readRecord} from '../records/read';
+import type {Projection} from '../records/recordTable';
 import type {Services} from '../services';
 import {findCaller, signedOut} from './caller';
 
@@ -32,12 +37,24 @@ async function tokensFor(
   return {accessToken: api.jwt.sign(claims), refreshToken};
 }
 
+export async function refuseDeactivated({db}: Services, accountId: string): Promise<void> {
+  const {business_id: businessId} = await db
+    .selectFrom('accounts')
+    .select('business_id')
+    .where('id', '=', accountId)
+    .executeTakeFirstOrThrow(signedOut);
+  if (businessId && !(await readRecord(db, businessId, 'staff', accountId))?.active) {
+    throw new ApiError(403, 'deactivated', 'The owner has deactivated this account.');
+  }
+}
+
 export async function startSession(
   api: Api,
   services: Services,
   accountId: string,
   deviceId: string,
 ) {
+  await refuseDeactivated(services, accountId);
   const id = randomUUID();
   const refreshToken = randomBytes(32).toString('base64url');
   await services.db
@@ -66,13 +83,30 @@ export async function refreshSession(api: Api, services: Services, refreshToken:
   return tokensFor(api, services, session.id, refreshToken);
 }
 
-export async function endSession({db}: Services, refreshToken: string): Promise<void> {
-  await db
+type Sessions = ExpressionBuilder<Tables, 'sessions'>;
+
+/** Ends the sign-ins that match, and closes their sockets. */
+export async function endSessions(
+  {db, bus}: Services,
+  match: (sessions: Sessions) => Expression<SqlBool>,
+): Promise<void> {
+  const ended = await db
     .updateTable('sessions')
     .set({expires_at: 0})
-    .where('refresh_hash', '=', digest(refreshToken))
+    .where('expires_at', '>', 0)
+    .where(match)
+    .returning('account_id')
     .execute();
+  await bus.publish([...new Set(ended.map(session => session.account_id))].map(accessChanged));
 }
+
+/** So that bringing someone back does not revive a sign-in on a device long out of sight. */
+export const endSessionsOfDeactivated: Projection = async (db, _businessId, changes) => {
+  for (const {kind, id, after} of changes) {
+    if (kind !== 'staff' || after?.active) continue;
+    await db.updateTable('sessions').set({expires_at: 0}).where('account_id', '=', id).execute();
+  }
+};
 
 /** Everyone who has ever signed in on a device, and whether they still are. */
 export async function signInsOn({db, now}: Services, deviceId: string) {

@@ -30,7 +30,7 @@ declare module '../db/tables' {
       parked: number;
       revoked_at: number | null;
     };
-    /** Removed when used, withdrawn or long expired. */
+    /** Removed when used, withdrawn or expired. */
     invites: {
       business_id: string;
       id: string;

@@ -5,7 +5,9 @@ import type {Area} from '../area';
 import {ApiError} from '../http/errors';
 import {listLiveRecords, readRecord} from '../records/read';
 import {createBusiness} from './createBusiness';
+import {deviceRoutes} from './deviceRoutes';
 import {outletsOf} from './outlets';
+import {staffRoutes} from './staffRoutes';
 
 export const businessArea: Area = {
   routes(api, services) {
@@ -46,6 +48,9 @@ export const businessArea: Area = {
         return {outlets};
       },
     );
+
+    staffRoutes(api, services);
+    deviceRoutes(api, services);
   },
   topics: {
     outlet: async ({id, caller}, {db}) =>

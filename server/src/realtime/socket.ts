@@ -1,5 +1,5 @@
 import websocket, {type WebSocket} from '@fastify/websocket';
-import {field, MINUTE_MS} from '@pos/core';
+import {accountTopic, field, MINUTE_MS} from '@pos/core';
 import * as z from 'zod';
 import {findCaller, isStaff, signedOut, type StaffCaller} from '../accounts/caller';
 import {readClaims} from '../accounts/guard';
@@ -21,7 +21,21 @@ const frameSchema = z.tuple([ref, ref, field.text(200), z.string(), z.unknown()]
 export async function serveSocket(api: Api, services: Services, areas: Area[]): Promise<void> {
   const topics = new Map(areas.flatMap(area => Object.entries(area.topics ?? {})));
   const subscriptions = new Subscriptions();
-  services.bus.listen(announcement => subscriptions.deliver(announcement));
+  const socketsByAccount = new Map<string, Set<WebSocket>>();
+  services.bus.listen(announcement => {
+    for (const socket of socketsByAccount.get(announcement.topic) ?? []) socket.close(CLOSE.policy);
+    subscriptions.deliver(announcement);
+  });
+
+  function closeWhenAccessChanges(socket: WebSocket, accountId: string) {
+    const topic = accountTopic(accountId);
+    const sockets = socketsByAccount.get(topic) ?? new Set();
+    socketsByAccount.set(topic, sockets.add(socket));
+    socket.on('close', () => {
+      sockets.delete(socket);
+      if (sockets.size === 0) socketsByAccount.delete(topic);
+    });
+  }
 
   await api.register(websocket, {
     options: {maxPayload: 4096, handleProtocols: offered => offered.has('phoenix') && 'phoenix'},
@@ -85,6 +99,7 @@ export async function serveSocket(api: Api, services: Services, areas: Area[]): 
     },
     (socket, request) => {
       const claims = claimsOf(request.headers['sec-websocket-protocol']);
+      if (claims) closeWhenAccessChanges(socket, claims.sub);
       const silence = setTimeout(() => socket.terminate(), SILENCE_MS);
       const expiry =
         claims && setTimeout(() => socket.close(CLOSE.policy), claims.exp * 1000 - Date.now());

@@ -26,6 +26,7 @@ export const saveStaff = defineOperation({
   ],
   effect({data: {id, changes}}, books) {
     const previous = mustGet(books, 'staff', id);
+    if (previous.erased) throw new Refusal('not_found', {kind: 'staff'});
     if (previous.role === 'owner') throw new Refusal('owner_is_fixed');
     for (const outletId of changes.outletIds ?? []) mustGet(books, 'outlet', outletId);
 
