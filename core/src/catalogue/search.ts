@@ -37,3 +37,7 @@ export function sortedByName<T extends {name: string}>(items: readonly T[]): T[]
     .sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0))
     .map(({item}) => item);
 }
+
+/** Names that differ only in letter case or spacing are one name. */
+export const nameKey = (name: string) => name.trim().replace(/\s+/g, ' ').toLowerCase();
+export const sameName = (a: string, b: string) => nameKey(a) === nameKey(b);
