@@ -15,13 +15,14 @@ import {
   seal,
   type Acknowledgement,
   type AnyRecord,
+  type Envelope,
   type Intent,
   type Kind,
   type Reader,
   type Records,
 } from '@pos/core';
 import {Folder, type KeyValue, type PlannedWrite} from './keyValue';
-import {Outbox, type Queued} from './outbox';
+import {Outbox, type Queued, type Tally} from './outbox';
 import {Overlay} from './overlay';
 import {Shelf, type Pull} from './shelf';
 
@@ -41,6 +42,8 @@ export class StorageFailure extends Error {
 
 // Leaves room in a push for the cursor and the brackets.
 const MOST_OPERATION_BYTES = LIMITS.pushBytes - 1000;
+
+const utcDay = (at: number) => new Date(at).toISOString().slice(0, 10);
 
 /** The server's records with this device's unconfirmed operations on top, each exactly once. */
 export class DeviceStore implements Reader {
@@ -80,6 +83,19 @@ export class DeviceStore implements Reader {
 
   get queue(): readonly Queued[] {
     return this.outbox.queue;
+  }
+
+  get tally(): Readonly<Tally> {
+    return this.outbox.tally;
+  }
+
+  get keptCount(): number {
+    return this.outbox.keptCount;
+  }
+
+  /** An earlier release passed over records that this one can read. */
+  get mustStartOver(): boolean {
+    return this.position.skippedKinds.some(isKind);
   }
 
   deviceTime(): number {
@@ -153,8 +169,9 @@ export class DeviceStore implements Reader {
       let receipts = this.outbox.receiptsIssuedOn(stamp.day);
       const nextReceiptNo = () => receiptNumber(stamp.outletId, deviceId, stamp.day, ++receipts);
 
+      const ids = new Set<string>();
       const operations = (Array.isArray(submission) ? submission : submission(nextReceiptNo))
-        .filter(intent => !this.submitted.has(intent.id))
+        .filter(({id}) => !this.submitted.has(id) && !ids.has(id) && ids.add(id))
         .map(intent => {
           const json = JSON.stringify(seal(intent, stamp));
           if (
@@ -175,21 +192,21 @@ export class DeviceStore implements Reader {
         for (const {checked} of operations) makeOperation(checked, deviceId, books);
       });
       await this.commit(this.outbox.planAdd(operations, {[stamp.day]: receipts}));
-      for (const {envelope} of operations) this.submitted.add(envelope.id);
+      for (const id of ids) this.submitted.add(id);
       this.announce(this.overlay.keep(draft));
     });
   }
 
-  recordAnswers(sent: readonly Queued[], results: Acknowledgement[]): Promise<void> {
+  recordAnswers(results: Acknowledgement[]): Promise<void> {
     return this.inTurn(async () => {
-      await this.commit(this.outbox.planAnswers(sent, results));
+      await this.commit(this.outbox.planAnswers(results));
       if (results.some(result => result.status === 'refused')) await this.rebuildOverlay([]);
       else this.announce([]);
     });
   }
 
   /** Shows a whole pull, and in the same write drops the acknowledged operations that it covers. */
-  applyPull(pull: Pull): Promise<void> {
+  applyPull(pull: Pull, reopened: Queued[] = []): Promise<void> {
     return this.inTurn(async () => {
       const quiet =
         pull.changes.length === 0 &&
@@ -202,7 +219,11 @@ export class DeviceStore implements Reader {
         pull.clockOffset === this.position.clockOffset
       )
         return;
-      await this.commit(await this.shelf.planPull(pull), this.outbox.planConfirm());
+      const serverDay = utcDay(this.deviceTime() + pull.clockOffset);
+      await this.commit(
+        await this.shelf.planPull(pull),
+        await this.outbox.planConfirm(serverDay, reopened),
+      );
       if (quiet) this.announce([]);
       else
         await this.rebuildOverlay(
@@ -219,6 +240,27 @@ export class DeviceStore implements Reader {
     });
   }
 
+  /** Drops a parked operation for good. */
+  discard(id: string): Promise<void> {
+    return this.inTurn(async () => {
+      await this.commit(this.outbox.planDiscard(id));
+      this.announce([]);
+    });
+  }
+
+  /** Goes over every stored operation, for erasure. Null drops one; the same object leaves it. */
+  rewriteOperations(rewrite: (envelope: Envelope) => Envelope | null): Promise<void> {
+    return this.inTurn(async () => {
+      await this.commit(await this.outbox.planRewrite(rewrite));
+      await this.rebuildOverlay([]);
+    });
+  }
+
+  /** Resolves once the work in hand is done. From then on nothing is written. */
+  close(): Promise<void> {
+    return this.inTurn(async () => this.folder.close());
+  }
+
   everyKeptOperation() {
     return this.outbox.everyKept();
   }
@@ -229,7 +271,7 @@ export class DeviceStore implements Reader {
     await this.inTurn(async () => {
       const firstDay = addDays(this.today(), -LIMITS.historyDays);
       await this.folder.remove(await this.shelf.staleKeys(keys, firstDay));
-      await this.outbox.prune(firstDay);
+      await this.outbox.prune(keys, firstDay);
     });
   }
 

@@ -20,6 +20,7 @@ const MOST_KEYS = 900;
 /** One business's keys. It lives in the keys because Windows has only one store. */
 export class Folder {
   private readonly prefix: string;
+  private closed = false;
 
   constructor(
     private readonly storage: KeyValue,
@@ -46,6 +47,7 @@ export class Folder {
 
   /** Stores all of the writes or none. */
   async commit(...writes: PlannedWrite[]): Promise<void> {
+    if (this.closed) throw new Error('The store is closed');
     const entries = writes.flatMap(write => Object.entries(write.entries));
     if (entries.length > 0) {
       await this.storage.setMany(
@@ -53,6 +55,10 @@ export class Folder {
       );
     }
     for (const write of writes) write.stored();
+  }
+
+  close(): void {
+    this.closed = true;
   }
 
   async remove(keys: string[]): Promise<void> {

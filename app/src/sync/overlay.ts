@@ -1,6 +1,6 @@
 import {
+  placementOf,
   readsOf,
-  Refusal,
   replayOperation,
   splitKey,
   Workspace,
@@ -16,7 +16,7 @@ export class Overlay {
   readonly workspace: Workspace;
   readonly byKind = new Map<Kind, Map<string, AnyRecord | null>>();
 
-  private constructor(shelf: Shelf) {
+  private constructor(private readonly shelf: Shelf) {
     this.workspace = new Workspace(shelf);
   }
 
@@ -27,24 +27,30 @@ export class Overlay {
     );
     await overlay.workspace.prefetch(operations.flatMap(readsOf));
     for (const operation of operations) {
-      try {
-        overlay.keep(
-          await overlay.workspace.draft(books => replayOperation(operation, deviceId, books)),
-        );
-      } catch (error) {
-        // It no longer fits what the server has, and the server will say so.
-        if (!(error instanceof Refusal)) throw error;
-      }
+      const draft = await overlay.workspace.draft(books => {
+        try {
+          replayOperation(operation, deviceId, books);
+          return true;
+        } catch {
+          // It no longer fits what the server has. The server decides, and the till stays usable.
+          return false;
+        }
+      });
+      if (draft.result) overlay.keep(draft);
     }
     return overlay;
   }
 
   /** Returns the kinds that changed. */
-  keep(draft: Draft): Set<Kind> {
+  keep(draft: Draft<unknown>): Set<Kind> {
     this.workspace.keep(draft);
     const kinds = new Set<Kind>();
     for (const [key, record] of draft.writes) {
       const [kind, id] = splitKey(key);
+      // Another outlet's records, such as the far end of a transfer, are only partly known here.
+      if (record && placementOf(kind).reach === 'outlet') {
+        if (record.outletId !== this.shelf.state.outletId) continue;
+      }
       this.byKind.set(
         kind,
         (this.byKind.get(kind) ?? new Map<string, AnyRecord | null>()).set(id, record),

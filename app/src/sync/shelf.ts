@@ -26,6 +26,8 @@ interface ShelfState {
   outletId: string | null;
   /** The server's clock less this device's. */
   clockOffset: number;
+  /** Kinds from a newer release that were pulled and could not be kept. */
+  skippedKinds: string[];
 }
 
 /** A whole pull: all of its pages together. */
@@ -75,6 +77,7 @@ export class Shelf implements RecordSource {
       cursor: null,
       outletId: null,
       clockOffset: 0,
+      skippedKinds: [],
     };
     return new Shelf(
       folder,
@@ -125,7 +128,9 @@ export class Shelf implements RecordSource {
   /** The records and their cursor go in one write. */
   async planPull({changes, fresh, ...position}: Pull): Promise<PlannedWrite> {
     const generation = this.state.generation + (fresh ? 1 : 0);
-    const state = {...this.state, ...position, generation};
+    const skipped = new Set(fresh ? [] : this.state.skippedKinds);
+    for (const {kind} of changes) if (!isKind(kind)) skipped.add(kind);
+    const state = {...this.state, ...position, generation, skippedKinds: [...skipped]};
     const entries: Entries = {[STATE_KEY]: JSON.stringify(state)};
     const buckets = new Map<number, Bucket>(
       fresh ? this.buckets.map((_, bucket) => [bucket, {}]) : [],
@@ -186,7 +191,14 @@ export class Shelf implements RecordSource {
       if (Number(keyGeneration) !== generation) orphans.push(key);
       else if (section === 'day' && day < firstDay && isKind(kind)) {
         const [ids = []] = await this.folder.readJson<string[]>([key]);
-        for (const id of ids) expired.push(filedKey(generation, keyOf(kind, id)));
+        const listed = ids.map(id => keyOf(kind, id));
+        const records = await this.load(listed);
+        for (const recordKey of listed) {
+          // It may have been filed again since, under a later day.
+          const record = records.get(recordKey);
+          if (((record && filedOn(kind, record)) ?? day) < firstDay)
+            expired.push(filedKey(generation, recordKey));
+        }
         expired.push(key);
       }
     }

@@ -1,6 +1,5 @@
 import type {DeviceStore} from './deviceStore';
-import {exchangeOnce} from './exchange';
-import type {Queued} from './outbox';
+import {exchangeOnce, type Progress} from './exchange';
 import {OFFLINE, RequestFailure, TIMEOUT_MS, type ServerClient} from './serverClient';
 
 const EVERY_MS = 30_000;
@@ -15,17 +14,8 @@ export interface SyncStatus {
   /** The code of the last failure. */
   failure: string | null;
   lastContactAt: number | null;
-  /** Records brought so far by a pull of several pages. */
-  pulled: number;
-}
-
-function countAsPeopleDo(queue: readonly Queued[], status: Queued['status']): number {
-  const things = new Set<string>();
-  for (const {checked, envelope, status: its} of queue) {
-    if (its === status)
-      things.add(checked?.definition.countsAs?.(checked.envelope.data) ?? envelope.id);
-  }
-  return things.size;
+  /** Set during an exchange that takes several requests. */
+  progress: Progress | null;
 }
 
 export interface LoopOptions {
@@ -43,7 +33,7 @@ export class SyncLoop {
     parked: 0,
     failure: null,
     lastContactAt: null,
-    pulled: 0,
+    progress: null,
   };
   private readonly listeners = new Set<() => void>();
   private running: Promise<void> | null = null;
@@ -107,11 +97,11 @@ export class SyncLoop {
         client: this.options.client(),
         // A slow line gets more time with each try, so that a large page gets through in the end.
         timeoutMs: timeoutMs * Math.min(1 + this.failures, 6),
-        onProgress: pulled => this.report({pulled}),
+        onProgress: progress => this.report({progress, failure: null, lastContactAt: store.now()}),
       });
       this.failures = 0;
       this.again ||= backlog;
-      this.report({failure: null, lastContactAt: store.now(), pulled: 0});
+      this.report({failure: null, lastContactAt: store.now(), progress: null});
       if (!backlog && this.prunedOn !== store.today()) {
         await store.prune();
         this.prunedOn = store.today();
@@ -120,24 +110,16 @@ export class SyncLoop {
       this.failures += 1;
       this.report({
         failure: error instanceof RequestFailure ? error.code : 'storage_failed',
-        pulled: 0,
+        progress: null,
       });
     }
   }
 
   private report(changes: Partial<SyncStatus>): void {
-    const {queue} = this.options.store;
-    const next = {
-      ...this.status,
-      ...changes,
-      pending: countAsPeopleDo(queue, 'pending'),
-      parked: countAsPeopleDo(queue, 'parked'),
-    };
-    const stuck = queue.some(
-      queued => queued.status === 'parked' || queued.reason?.code === 'server_fault',
-    );
+    const {pending, parked, faulted} = this.options.store.tally;
+    const next = {...this.status, ...changes, pending: pending.size, parked: parked.size};
     if (next.failure === OFFLINE) next.state = 'offline';
-    else if (next.failure !== null || stuck) next.state = 'error';
+    else if (next.failure !== null || faulted || parked.size > 0) next.state = 'error';
     else next.state = next.lastContactAt === null ? 'connecting' : 'online';
     if (JSON.stringify(next) === JSON.stringify(this.status)) return;
     this.status = next;

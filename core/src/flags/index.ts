@@ -1,2 +1,3 @@
+export {FLAGS_PER_PAGE} from './operations/resolveFlags';
 export * from './raiseFlag';
 export * from './records';

@@ -18,3 +18,9 @@ export function raiseFlag(books: Books, op: Occasion, code: string, values: Valu
     resolvedAt: null,
   });
 }
+
+/** Takes a flag out of the owner's inbox. Only the server holds flags, so a device finds none. */
+export function resolveFlag(books: Books, id: string, at: number): void {
+  const flag = books.get('flag', id);
+  if (flag?.resolvedAt === null) books.put('flag', {...flag, resolvedAt: at});
+}

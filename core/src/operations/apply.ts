@@ -79,8 +79,8 @@ export function replayOperation(
 export interface Delivery {
   deviceId: string;
   delivererId: string;
-  /** The author's sign-in on the sending device. */
-  authorSignIn: 'live' | 'ended' | 'never';
+  /** The author's sign-in on the sending device. `lost`: none is known, but a restore may be why. */
+  authorSignIn: 'live' | 'ended' | 'lost' | 'never';
   arrivedAt: number;
 }
 
@@ -98,7 +98,15 @@ export function receiveOperation(
   const vouchedFor =
     (allowedNow && delivery.authorSignIn === 'live') ||
     can(books.get('staff', delivery.delivererId), permissions, envelope.outletId);
-  if (isFact ? !everCould(author, permissions, envelope.outletId) : !(allowedNow && vouchedFor)) {
+  const lost = delivery.authorSignIn === 'lost';
+  // Someone hired after the backup is unknown, so their work rests on the deliverer's rights.
+  const entitled =
+    lost && !author
+      ? vouchedFor
+      : isFact
+        ? everCould(author, permissions, envelope.outletId)
+        : allowedNow && vouchedFor;
+  if (!entitled) {
     throw new Refusal('not_allowed');
   }
 
@@ -109,6 +117,10 @@ export function receiveOperation(
 
   if (isFact && inFuture)
     raiseFlag(books, op, 'future_date', {kind: op.kind, claimedAt: envelope.at});
-  if (!vouchedFor)
+  if (lost) {
+    // One flag covers all that a person did on a device.
+    const occasion = {...op, id: `${op.authorId}:${op.deviceId}`};
+    raiseFlag(books, occasion, 'sign_in_lost', {delivererId: delivery.delivererId});
+  } else if (!vouchedFor)
     raiseFlag(books, op, 'author_lost_access', {kind: op.kind, delivererId: delivery.delivererId});
 }

@@ -9,6 +9,7 @@ import {paymentOperations} from '../payments/operations';
 import {privacyOperations} from '../privacy/operations';
 import {saleOperations} from '../sales/operations';
 import {shiftOperations} from '../shifts/operations';
+import {shopOperations} from '../shop/operations';
 import {stockOperations} from '../stock/operations';
 import {tableOperations} from '../tables/operations';
 import type {OperationDefinition} from './defineOperation';
@@ -24,6 +25,7 @@ export const OPERATIONS = {
   ...privacyOperations,
   ...saleOperations,
   ...shiftOperations,
+  ...shopOperations,
   ...stockOperations,
   ...tableOperations,
 };

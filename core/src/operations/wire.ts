@@ -15,6 +15,8 @@ export type Acknowledgement =
 
 export interface PushReply {
   results: Acknowledgement[];
+  /** Changes whenever the database is restored. */
+  history: string;
 }
 
 export interface PulledChange {
@@ -33,8 +35,11 @@ export interface PullReply {
   restored: boolean;
   /** More pages belong to this pull, and none may be shown before the last. */
   more: boolean;
+  /** About how many records those pages hold. */
+  remaining: number;
   /** Older sales are still to come, in later pulls. */
   backlog: boolean;
+  history: string;
   serverTime: number;
 }
 

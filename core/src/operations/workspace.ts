@@ -128,7 +128,12 @@ export class Workspace {
           .sort((a, b) => (a.at ?? 0) - (b.at ?? 0) || (a.id < b.id ? -1 : 1)) as Records[K][];
       },
       put: (kind: Kind, record: AnyRecord) => void writes.set(keyOf(kind, record.id), record),
-      remove: (kind, id) => void writes.set(keyOf(kind, id), null),
+      remove: (kind, id) => {
+        const key = keyOf(kind, id);
+        // Only the record itself says which devices must hear of its removal.
+        if (latest(key) === undefined) missing.keys.push(key);
+        writes.set(key, null);
+      },
       announce: announcement => void announcements.push(announcement),
     };
   }

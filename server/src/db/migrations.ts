@@ -57,4 +57,7 @@ export const storageMigrations: Record<string, Migration> = {
         .execute();
     },
   },
+  '070_restored_at': {
+    up: ({schema}) => schema.alterTable('businesses').addColumn('restored_at', 'bigint').execute(),
+  },
 };

@@ -31,6 +31,7 @@ export function openSqlite(file: string, {readonly = false} = {}): Db {
   if (!readonly) {
     database.pragma('journal_mode = WAL');
     database.pragma('synchronous = FULL');
+    database.pragma('secure_delete = ON');
   }
   database.pragma('cache_size = -48000');
   const dialect = new SqliteDialect({database});

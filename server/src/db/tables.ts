@@ -12,6 +12,7 @@ export interface Tables {
     counter: number;
     /** Changes when the database is restored, which voids the devices' cursors. */
     history: string;
+    restored_at: number | null;
   };
   records: {
     business_id: string;

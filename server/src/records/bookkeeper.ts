@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {
   checkOperation,
+  keepErased,
   makeOperation,
   outletTopic,
   seal,
@@ -87,6 +88,7 @@ export class Bookkeeper {
       if (!business) throw new ApiError(410, 'business_deleted', 'This business has been deleted.');
       const workspace = new Workspace(recordSource(db, businessId));
       const result = await work({businessId, db, workspace});
+      await keepErased(workspace);
 
       const changes = changesIn(workspace);
       const rows = changes.map((change, index) =>

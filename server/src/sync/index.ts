@@ -1,6 +1,14 @@
-import {field, LIMITS, pushRequestSchema, SERVER_RESTORED, type PushReply} from '@pos/core';
+import {
+  backlogSchema,
+  field,
+  LIMITS,
+  pushRequestSchema,
+  SERVER_RESTORED,
+  type PushReply,
+} from '@pos/core';
 import * as z from 'zod';
 import {requireOutlet, signedOut} from '../accounts/caller';
+import {noteContact} from '../accounts/devices';
 import {staffCaller} from '../accounts/guard';
 import {signInsOn} from '../accounts/sessions';
 import type {Area} from '../area';
@@ -11,12 +19,13 @@ import {decodeCursor, predatesRestore} from './cursor';
 import {Intake} from './intake';
 import {pullPage} from './pull';
 
-const pullQuerySchema = z.object({
+const pullQuerySchema = backlogSchema.extend({
   since: field
     .text(500)
     .optional()
     .describe('The cursor of the last page. Leave it out to start over.'),
   outletId: field.id.optional().describe("By default the cursor's outlet, or the caller's first."),
+  startOver: z.stringbool().optional().describe('Sends everything again, whatever the cursor.'),
 });
 
 const readBusiness = (db: Db, id: string) =>
@@ -28,14 +37,16 @@ export const syncArea: Area = {
 
     api.post(
       '/sync/push',
-      {config: {access: 'staff'}, bodyLimit: LIMITS.pushBytes, schema: {body: pushRequestSchema}},
+      {
+        config: {access: 'staff'},
+        bodyLimit: LIMITS.pushBytes,
+        schema: {body: pushRequestSchema, querystring: backlogSchema},
+      },
       async (request): Promise<PushReply> => {
         const caller = staffCaller(request);
         const {cursor, operations} = request.body;
-        if (
-          cursor &&
-          predatesRestore(decodeCursor(cursor), await readBusiness(services.db, caller.businessId))
-        ) {
+        const business = await readBusiness(services.db, caller.businessId);
+        if (cursor && predatesRestore(decodeCursor(cursor), business)) {
           throw new ApiError(
             409,
             SERVER_RESTORED,
@@ -43,7 +54,10 @@ export const syncArea: Area = {
           );
         }
         const signIns = await signInsOn(services, caller.deviceId);
-        return {results: await intake.receive({...caller, signIns}, operations)};
+        const sender = {...caller, signIns, restoredAt: business.restored_at};
+        const results = await intake.receive(sender, operations);
+        await noteContact(services, caller, request.query);
+        return {results, history: business.history};
       },
     );
 
@@ -52,15 +66,17 @@ export const syncArea: Area = {
       {config: {access: 'staff'}, schema: {querystring: pullQuerySchema}},
       async (request, reply) => {
         const caller = staffCaller(request);
+        const {startOver, pending, parked} = request.query;
         const since = request.query.since ? decodeCursor(request.query.since) : undefined;
         const outletId =
           request.query.outletId ?? since?.outletId ?? (await outletsOf(services, caller))[0]?.id;
         if (!outletId) throw notAllowed();
         const outlet = await requireOutlet(services, caller, outletId);
+        await noteContact(services, caller, {outletId: outlet.id, pending, parked});
         const business = await readBusiness(services.db, caller.businessId);
         return reply
           .type('application/json')
-          .send(await pullPage(services, business, outlet, since));
+          .send(await pullPage(services, business, outlet, since, startOver));
       },
     );
   },

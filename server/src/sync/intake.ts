@@ -1,6 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
 import {
   checkOperation,
+  DAY_MS,
   LIMITS,
   NotYet,
   readsOf,
@@ -9,7 +10,10 @@ import {
   type Acknowledgement,
   type CheckedOperation,
   type Delivery,
+  type Draft,
 } from '@pos/core';
+import {isOutage} from '../db/outage';
+import {ApiError} from '../http/errors';
 import {findApplied, rememberApplied, type AppliedOperation} from '../records/appliedOperations';
 import type {Transaction} from '../records/bookkeeper';
 import type {Services} from '../services';
@@ -20,6 +24,8 @@ export interface Sender {
   accountId: string;
   deviceId: string;
   signIns: Map<string, Delivery['authorSignIn']>;
+  /** When the business was last restored from a backup. */
+  restoredAt: number | null;
 }
 
 interface Parcel {
@@ -35,6 +41,10 @@ interface Push {
 }
 
 const MOST_PER_COMMIT = 2 * LIMITS.pushOperations;
+// Devices resend to a restored server in any order, so an operation may come before another
+// device's that it builds on. For this long, one made before the restore waits and is not refused.
+const RESEND_GRACE_MS = 3 * DAY_MS;
+const LOST_SIGN_IN_GRACE_MS = LIMITS.historyDays * DAY_MS;
 
 /** Applies pushed operations once each. Pushes of one business that overlap share a commit. */
 export class Intake {
@@ -72,30 +82,23 @@ export class Intake {
     this.waiting.delete(businessId);
   }
 
-  /** A batch that throws is rerun one by one, so that one operation cannot hold up the rest. */
+  /** A batch that throws is rerun in halves, so that one operation cannot hold up the rest. */
   private async commitOrIsolate(businessId: string, parcels: Parcel[]): Promise<Acknowledgement[]> {
     const {bookkeeper, log} = this.services;
     try {
       return await bookkeeper.change(businessId, transaction => this.apply(transaction, parcels));
     } catch (err) {
-      log.error({err}, 'could not commit operations');
+      // Going on after an outage would apply later operations before the one that it hit.
+      if (err instanceof ApiError || isOutage(err)) throw err;
+      if (parcels.length === 1) {
+        if (!(err instanceof Refusal)) log.error({err}, 'could not commit an operation');
+        const refusal = err instanceof Refusal ? err : new NotYet('server_fault');
+        return parcels.map(({id}) => turnedDown(id, refusal));
+      }
     }
-    // If this fails as well, the database is at fault and the whole push fails.
-    const applied = await bookkeeper.change(businessId, transaction =>
-      findApplied(
-        transaction,
-        parcels.map(({id}) => id),
-      ),
-    );
-    const results: Acknowledgement[] = [];
-    for (const parcel of parcels) {
-      const {id} = parcel;
-      if (applied.has(id)) results.push({id, status: 'applied'});
-      else if (parcels.length > 1)
-        results.push(...(await this.commitOrIsolate(businessId, [parcel])));
-      else results.push(turnedDown(id, new NotYet('server_fault')));
-    }
-    return results;
+    const middle = parcels.length >> 1;
+    const first = await this.commitOrIsolate(businessId, parcels.slice(0, middle));
+    return first.concat(await this.commitOrIsolate(businessId, parcels.slice(middle)));
   }
 
   private async apply(transaction: Transaction, parcels: Parcel[]): Promise<Acknowledgement[]> {
@@ -115,15 +118,22 @@ export class Intake {
     const decide = async ({id, checked, sender}: Parcel): Promise<Acknowledgement> => {
       if (applied.has(id)) return {id, status: 'applied'};
       if (checked instanceof Refusal) return turnedDown(id, checked);
-      const {deviceId, accountId: delivererId, signIns} = sender;
-      const authorSignIn = signIns.get(checked.envelope.authorId) ?? 'never';
+      const {deviceId, accountId: delivererId, signIns, restoredAt} = sender;
+      const sinceRestore = restoredAt === null ? Infinity : arrivedAt - restoredAt;
+      const authorSignIn =
+        signIns.get(checked.envelope.authorId) ??
+        (sinceRestore < LOST_SIGN_IN_GRACE_MS ? 'lost' : 'never');
+      const mayBeEarly = sinceRestore < RESEND_GRACE_MS && checked.envelope.at <= (restoredAt ?? 0);
+      const early = () => turnedDown(id, new NotYet('awaiting_resends'));
       try {
-        await workspace.run(books =>
+        const draft = await workspace.draft(books =>
           receiveOperation(checked, {deviceId, delivererId, authorSignIn, arrivedAt}, books),
         );
+        if (mayBeEarly && missesSomething(draft)) return early();
+        workspace.keep(draft);
       } catch (error) {
-        if (error instanceof Refusal) return turnedDown(id, error);
-        throw error;
+        if (!(error instanceof Refusal)) throw error;
+        return mayBeEarly ? early() : turnedDown(id, error);
       }
       applied.add(id);
       accepted.push({id, kind: checked.envelope.kind, device_id: deviceId, received_at: arrivedAt});
@@ -136,6 +146,10 @@ export class Intake {
     return results;
   }
 }
+
+/** It would be flagged for naming a member, shift, voucher or payment that the server lacks. */
+const missesSomething = ({writes}: Draft) =>
+  [...writes.keys()].some(key => key.startsWith('flag/') && key.endsWith('_unknown'));
 
 function checkOrRefusal(raw: unknown): CheckedOperation | Refusal {
   try {

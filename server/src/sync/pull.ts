@@ -22,24 +22,40 @@ const selectPulled = (db: Db, businessId: string, audience: string) =>
     .where('business_id', '=', businessId)
     .where('audience', '=', audience);
 
+/** The audiences that a device is in, each with the number after which it lacks their changes. */
+const audiencesOf = ({outletId, seq, base}: Cursor): [audience: string, after: number][] => [
+  [EVERY_DEVICE, seq],
+  [outletId, seq],
+  [filedAudience(outletId), Math.max(seq, base)],
+];
+
 /** One statement, and so one snapshot: a device never sees half of a transaction. */
-function changesAfter(db: Db, {businessId, outletId, seq, base}: Cursor) {
-  const page = (audience: string, after: number) =>
-    db
-      .selectFrom(
-        selectPulled(db, businessId, audience)
-          .where('seq', '>', after)
-          .orderBy('seq')
-          .limit(PAGE_SIZE)
-          .as('page'),
-      )
-      .selectAll();
-  return page(EVERY_DEVICE, seq)
-    .unionAll(page(outletId, seq))
-    .unionAll(page(filedAudience(outletId), Math.max(seq, base)))
+function changesAfter(db: Db, cursor: Cursor) {
+  return audiencesOf(cursor)
+    .map(([audience, after]) => {
+      const page = selectPulled(db, cursor.businessId, audience)
+        .where('seq', '>', after)
+        .orderBy('seq')
+        .limit(PAGE_SIZE);
+      return db.selectFrom(page.as('page')).selectAll();
+    })
+    .reduce((all, page) => all.unionAll(page))
     .orderBy('seq')
     .limit(PAGE_SIZE)
     .execute();
+}
+
+async function countChangesAfter(db: Db, cursor: Cursor): Promise<number> {
+  let total = 0;
+  for (const [audience, after] of audiencesOf(cursor)) {
+    const {count} = await selectPulled(db, cursor.businessId, audience)
+      .clearSelect()
+      .select(query => query.fn.countAll<number>().as('count'))
+      .where('seq', '>', after)
+      .executeTakeFirstOrThrow();
+    total += count;
+  }
+  return total;
 }
 
 function backlogFrom(db: Db, {businessId, outletId, backlog}: Cursor, firstDay: string) {
@@ -57,9 +73,11 @@ export async function pullPage(
   business: Tables['businesses'],
   outlet: Outlet,
   since?: Cursor,
+  startOver = false,
 ) {
   const restored = since !== undefined && predatesRestore(since, business);
-  const fresh = restored || since?.businessId !== business.id || since.outletId !== outlet.id;
+  const fresh =
+    restored || startOver || since?.businessId !== business.id || since.outletId !== outlet.id;
   const {id: businessId, history, counter} = business;
   const cursor: Cursor = fresh
     ? {businessId, history, outletId: outlet.id, seq: 0, base: counter, backlog: counter}
@@ -90,7 +108,9 @@ export async function pullPage(
     fresh,
     restored,
     more,
+    remaining: more ? await countChangesAfter(db, cursor) : 0,
     backlog: cursor.backlog > 0,
+    history,
     serverTime: now(),
   };
   return `{"changes":[${changes.join(',')}],${JSON.stringify(rest).slice(1)}`;

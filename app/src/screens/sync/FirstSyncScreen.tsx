@@ -9,7 +9,7 @@ import {AccountActions} from '../auth/components/AccountActions';
 export function FirstSyncScreen() {
   const t = useText();
   const {loop} = useDevice();
-  const {failure, pulled} = useSyncStatus();
+  const {failure, progress} = useSyncStatus();
   if (failure) {
     return (
       <Splash>
@@ -21,7 +21,7 @@ export function FirstSyncScreen() {
   return (
     <Splash
       title={t('firstSync.title')}
-      message={t('firstSync.progress', {records: groupThousands(pulled)})}
+      message={t('firstSync.progress', {records: groupThousands(progress?.done ?? 0)})}
     />
   );
 }

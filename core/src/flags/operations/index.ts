@@ -1,1 +1,3 @@
-export const flagOperations = {};
+import {resolveFlags} from './resolveFlags';
+
+export const flagOperations = {'flag.resolve': resolveFlags};
