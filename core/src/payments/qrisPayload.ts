@@ -37,10 +37,12 @@ export function parseDecimalRupiah(text: string): number | null {
   return whole === undefined ? null : Number(whole);
 }
 
+export const looksLikeQris = (text: string) =>
+  text.startsWith('000201') && text.length <= LONGEST_PAYLOAD;
+
 /** Checks a merchant-presented code. The checksum shows damage, not who made the code. */
 export function parseQris(payload: string): Qris {
-  if (!payload.startsWith('000201') || payload.length > LONGEST_PAYLOAD)
-    throw new Refusal('qris_not_qris');
+  if (!looksLikeQris(payload)) throw new Refusal('qris_not_qris');
   const tags = readEmvTags(payload);
   const checksum = emvChecksum(payload.slice(0, -4));
   if (!tags || [...tags.keys()].pop() !== '63' || tags.get('63')?.toUpperCase() !== checksum)
