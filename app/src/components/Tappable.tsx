@@ -1,7 +1,8 @@
-import {Pressable, type PressableProps} from 'react-native';
+import type {Ref} from 'react';
+import {Pressable, type PressableProps, type View} from 'react-native';
 
 /** The base of all that can be tapped: it has a role, and shows when it is pressed or disabled. */
-export function Tappable({className = '', ...props}: PressableProps) {
+export function Tappable({className = '', ...props}: PressableProps & {ref?: Ref<View>}) {
   return (
     <Pressable
       role="button"

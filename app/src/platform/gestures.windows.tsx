@@ -1,2 +1,6 @@
+import type {LongPressProps} from './gestures';
+
 // Gesture Handler's root view throws on Windows.
 export {View as GestureRoot} from 'react-native';
+
+export const LongPressArea = ({onLongPress, children}: LongPressProps) => children({onLongPress});

@@ -1,3 +1,4 @@
+export * from './defaultTerms';
 export * from './lifecycle';
 export {afterMerges, droppedByMerge, isEditable} from './movingLines';
 export * from './newLine';

@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+import {normalizePhone} from '../members/phone';
 import type {Payment, Split} from '../payments/records';
 import {defineKind} from '../records/defineKind';
 import type {contactFields, OrderLine, OrderSource, Terms} from './terms';
@@ -53,7 +54,11 @@ export const orderKinds = {
   order: defineKind<Order>({
     reach: 'outlet',
     filedOn: order => order.closedOn,
-    parent: order => (isBill(order) ? (order.tableIds[0] ?? null) : null),
+    parent: order => (isBill(order) ? (order.tableIds[0] ?? null) : order.terms.memberId),
   }),
-  contact: defineKind<Contact>({reach: 'outlet', filedOn: contact => contact.day}),
+  contact: defineKind<Contact>({
+    reach: 'outlet',
+    filedOn: contact => contact.day,
+    parent: contact => normalizePhone(contact.phone),
+  }),
 };
