@@ -1,1 +1,11 @@
-export {};
+export * from './cells';
+export {FactSheet, type Cube, type Entry, type Fact} from './facts';
+export * from './measures';
+export * from './overview';
+export {sortingOf, type Sorting} from './paging';
+export * from './ranges';
+export type {ChartKind} from './rollupReports';
+export {addsUp} from './runListing';
+export * from './runReport';
+export * from './source';
+export * from './wire';

@@ -1,0 +1,34 @@
+import {addDays, lengthOf, overlapOf, periodAround, type DayRange} from '@pos/core';
+import type {RollupRow} from './tables';
+
+/** A run of rollup rows, to be added or taken away. */
+export interface Span extends DayRange {
+  grain: RollupRow['grain'];
+  sign: 1 | -1;
+}
+
+/**
+ * Covers a range with few rows: whole months, plus the odd days at each end, or less the missing
+ * days where most of a month is wanted.
+ */
+export function spansOf(range: DayRange): Span[] {
+  const first = periodAround(range.from, 'month');
+  const last = periodAround(range.to, 'month');
+  const spans: Span[] = [];
+  const months = {from: first.from, to: last.from};
+
+  for (const month of first.from === last.from ? [first] : [first, last]) {
+    const wanted = overlapOf(month, range);
+    if (lengthOf(wanted) * 2 <= lengthOf(month)) {
+      spans.push({...wanted, grain: 'd', sign: 1});
+      if (month === first) months.from = addDays(month.from, 1);
+      else months.to = addDays(month.from, -1);
+      continue;
+    }
+    if (wanted.from > month.from)
+      spans.push({from: month.from, to: addDays(wanted.from, -1), grain: 'd', sign: -1});
+    if (wanted.to < month.to)
+      spans.push({from: addDays(wanted.to, 1), to: month.to, grain: 'd', sign: -1});
+  }
+  return months.from <= months.to ? [...spans, {...months, grain: 'm', sign: 1}] : spans;
+}

@@ -1,0 +1,55 @@
+import type {Kind, Records, ReportSource, Scan} from '@pos/core';
+import {sql} from 'kysely';
+import type {Db} from '../db/tables';
+import {recordFrom, recordSource, selectRecords} from '../records/read';
+import {sumRollups} from './sumRollups';
+
+/** Reads one day at a time, and skips the days that have nothing. */
+export async function scanRecords<K extends Kind>(
+  db: Db,
+  businessId: string,
+  {kind, range, outletIds, mentioning}: Omit<Scan<K>, 'outletIds'> & {outletIds?: string[]},
+  visit: (records: Records[K][]) => unknown,
+): Promise<void> {
+  if (outletIds?.length === 0) return;
+  const read = async (day: string | null) => {
+    const rows = await selectRecords(db, businessId)
+      .where('kind', '=', kind)
+      .where('day', day === null ? 'is' : '=', day)
+      .$if(outletIds !== undefined, some => some.where('outlet_id', 'in', outletIds ?? []))
+      .$if(mentioning !== undefined, some =>
+        some.where('body', 'like', `%${mentioning?.replaceAll('\\', '_')}%`),
+      )
+      .execute();
+    await visit(rows.map(recordFrom<K>));
+  };
+  if (!range) return read(null);
+
+  for (let after: string | undefined; ;) {
+    const {day} = await db
+      .selectFrom('records')
+      .select(({fn}) => fn.min('day').as('day'))
+      .where('business_id', '=', businessId)
+      .where('kind', '=', kind)
+      .where('day', after ? '>' : '>=', after ?? range.from)
+      .executeTakeFirstOrThrow();
+    if (day === null || day > range.to) return;
+    await read(day);
+    after = day;
+  }
+}
+
+export function sqlSource(db: Db, business: {id: string; outletIds: string[]}): ReportSource {
+  let aliases: Promise<Records['member'][]> | undefined;
+  return {
+    load: keys => recordSource(db, business.id).load(keys),
+    sum: query => sumRollups(db, business, query),
+    scan: (scan, visit) => scanRecords(db, business.id, scan, visit),
+    aliases: () =>
+      (aliases ??= selectRecords(db, business.id)
+        // Written out, so that both engines match it to the partial index.
+        .where(sql<boolean>`kind = 'member' and parent is null`)
+        .execute()
+        .then(rows => rows.map(recordFrom<'member'>).filter(member => member.aliasOf !== null))),
+  };
+}
