@@ -1,7 +1,8 @@
 import {sum} from '../money';
 import type {Payment} from './records';
 
-const BANKNOTES = [1000, 2000, 5000, 10_000, 20_000, 50_000, 100_000];
+// The next small note, and the two that cash machines give out.
+const BANKNOTES = [5000, 50_000, 100_000];
 /** More change than this is a slip of the finger or a scanned barcode. */
 export const MOST_CHANGE = 1_000_000;
 
@@ -30,12 +31,9 @@ export function cashPayments(due: number, tendered: number, step: number): Tende
 }
 
 /** The next amounts above `due` that a guest is likely to hand over, smallest first. */
-export function nextBanknotes(due: number, count: number): number[] {
+export function nextBanknotes(due: number): number[] {
   const amounts = BANKNOTES.map(note => Math.ceil(due / note) * note);
-  return [...new Set(amounts)]
-    .filter(amount => amount > due)
-    .sort((a, b) => a - b)
-    .slice(-count);
+  return [...new Set(amounts)].filter(amount => amount > due);
 }
 
 /** Whole points, worth no more than is due. */
