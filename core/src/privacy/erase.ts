@@ -54,7 +54,21 @@ export function erase(books: Books, erasure: Erasure, keys: readonly RecordKey[]
   for (const id of [...erasure.ids, ...erasure.phoneMarks]) {
     books.put('tombstone', {id, erasureId, at});
   }
-  for (const found of personalAmong(keys)) clearIfErased(books, found);
+  for (const found of personalAmong(keys)) {
+    const [kind, id] = found;
+    // After a restore, tills resend the member's sales but no longer their enrolment.
+    if (kind === 'member' && !books.get(kind, id))
+      books.put(kind, {
+        id,
+        name: '',
+        phone: '',
+        points: 0,
+        joinedAt: at,
+        aliasOf: null,
+        erased: true,
+      });
+    clearIfErased(books, found);
+  }
 }
 
 /** When and under which number someone first appeared, for a record that introduces them. */

@@ -53,7 +53,7 @@ export const PERSONAL_TEXT = placed({
   },
   refund: {
     present: refund => hasNotes(refund) || refund.reason !== '',
-    owners: refund => [refund.saleId, refund.memberId],
+    owners: ({saleId, memberId}, books) => [saleId, memberId, books.get('sale', saleId)?.orderId],
     cleared: refund => ({...withoutNotes(refund), reason: ''}),
   },
   pointEntry: {

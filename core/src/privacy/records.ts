@@ -1,9 +1,11 @@
+import * as z from 'zod';
+import {phoneField} from '../members/phone';
 import {defineKind} from '../records/defineKind';
+import * as field from '../records/fields';
 
-/** Tells every device whom to forget. */
+/** Tells every device which customer to forget. `id` is that of their request. */
 export interface Erasure {
   id: string;
-  subject: 'customer' | 'employee';
   at: number;
   /** The person, and their orders, sales and requests. */
   ids: string[];
@@ -17,14 +19,25 @@ export interface Tombstone {
   at: number;
 }
 
+export const erasureRequestFields = z.object({name: field.label, phone: phoneField});
+
 /** A customer's wish to be erased, until staff confirm or dismiss it. */
-export interface ErasureRequest {
+export interface ErasureRequest extends z.infer<typeof erasureRequestFields> {
   id: string;
   outletId: string;
-  name: string;
-  phone: string;
   source: 'till' | 'web';
   at: number;
+}
+
+/** What a business holds under a request's phone number, for staff to check before they erase. */
+export interface CustomerSummary {
+  member: {name: string; points: number} | null;
+  /** As given on orders. */
+  names: string[];
+  purchases: number;
+  lastPurchaseOn: string | null;
+  orders: number;
+  openOrders: number;
 }
 
 export const privacyKinds = {

@@ -9,11 +9,8 @@ const BLANKS: Record<string, unknown> = {
   contact: {name: '', phone: '', address: ''},
 };
 
-/** Operations of these areas say nothing but who the person is. */
-const ABOUT_A_PERSON: Record<Erasure['subject'], RegExp> = {
-  customer: /^(member|erasure)\./,
-  employee: /^staff\./,
-};
+/** These operations say nothing but who the customer is. */
+const ABOUT_A_PERSON = /^(member|erasure)\./;
 
 function some(value: unknown, test: (text: string, name: string) => boolean, name = ''): boolean {
   if (typeof value === 'string') return test(value, name);
@@ -45,14 +42,11 @@ export function mentionsErased(erasures: readonly Erasure[]) {
 
 /** Rewrites an operation that a device keeps. Null drops it; the same object leaves it alone. */
 export function operationScrubber(erasures: readonly Erasure[]) {
-  const [customer, employee] = (['customer', 'employee'] as const).map(subject =>
-    mentionsErased(erasures.filter(erasure => erasure.subject === subject)),
-  );
+  const mentions = mentionsErased(erasures);
   return (envelope: Envelope): Envelope | null => {
     const {id, kind, at, data} = envelope;
-    if (ABOUT_A_PERSON.employee.test(kind)) return employee?.(data) ? null : envelope;
-    if (!customer?.([id, data], at)) return envelope;
-    if (ABOUT_A_PERSON.customer.test(kind)) return null;
+    if (!mentions([id, data], at)) return envelope;
+    if (ABOUT_A_PERSON.test(kind)) return null;
     const cleared = withoutPersonalText(data);
     return JSON.stringify(cleared) === JSON.stringify(data)
       ? envelope

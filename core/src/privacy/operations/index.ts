@@ -1,1 +1,3 @@
-export const privacyOperations = {};
+import {requestErasure} from './requestErasure';
+
+export const privacyOperations = {'erasure.request': requestErasure};

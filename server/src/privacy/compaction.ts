@@ -1,0 +1,62 @@
+import {stat} from 'node:fs/promises';
+import {DAY_MS, wallClock} from '@pos/core';
+import {sql} from 'kysely';
+import type {Db, Tables} from '../db/tables';
+import type {Services} from '../services';
+
+const QUICK_TO_REWRITE_BYTES = 32_000_000;
+const QUIET_HOUR_WIB = 3;
+
+type Step = Tables['erasure_list']['next_step'];
+
+/** False when a reader still needs the log. It never waits, because waiting would stop every till. */
+export async function truncateWal({db, sqliteFile}: Services): Promise<boolean> {
+  if (!sqliteFile) return true;
+  return db.connection().execute(async connection => {
+    const {rows} = await sql<{timeout: number}>`pragma busy_timeout`.execute(connection);
+    await sql`pragma busy_timeout = 0`.execute(connection);
+    try {
+      const result = await sql<{busy: number}>`pragma wal_checkpoint(truncate)`.execute(connection);
+      return result.rows[0]?.busy === 0;
+    } finally {
+      await sql`pragma busy_timeout = ${sql.lit(rows[0]?.timeout ?? 0)}`.execute(connection);
+    }
+  });
+}
+
+const waitingFor = (db: Db, step: Step) =>
+  db.selectFrom('erasure_list').select(['id', 'at']).where('next_step', '=', step).execute();
+
+export async function advance(db: Db, entries: {id: string}[], step: Step): Promise<void> {
+  for (const {id} of entries) {
+    await db.updateTable('erasure_list').set({next_step: step}).where('id', '=', id).execute();
+  }
+}
+
+/** Sync waits while the file is rewritten, so a large one waits for the night, or a day at most. */
+async function isGoodMoment(file: string, now: number, waiting: {at: number}[]) {
+  return (
+    (await stat(file)).size <= QUICK_TO_REWRITE_BYTES ||
+    wallClock(now, 'WIB').hour() === QUIET_HOUR_WIB ||
+    waiting.some(({at}) => now - at >= DAY_MS)
+  );
+}
+
+/**
+ * Clears erased text out of the embedded database's files. Secure delete zeroes what is deleted, but
+ * not the stray copies that SQLite leaves when it rearranges a page; only a rewrite removes those.
+ */
+export async function compact(services: Services): Promise<void> {
+  const {db, sqliteFile, now} = services;
+  const waiting = await waitingFor(db, 'compact');
+  if (waiting.length > 0) {
+    if (!sqliteFile) return advance(db, waiting, null);
+    if (await isGoodMoment(sqliteFile, now(), waiting)) {
+      await sql`vacuum`.execute(db);
+      await advance(db, waiting, 'truncate');
+    }
+  }
+  const rewritten = await waitingFor(db, 'truncate');
+  if (waiting.length + rewritten.length > 0 && (await truncateWal(services)))
+    await advance(db, rewritten, null);
+}
