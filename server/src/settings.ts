@@ -7,6 +7,13 @@ export class OperatorError extends Error {}
 
 const portProblem = 'must be a whole number from 0 to 65535';
 
+const addressOrRange = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+  .refine(entry => !entry.endsWith('/0'));
+
+export const isLoopback = (host: string) =>
+  /^(localhost|(::ffff:)?127(\.\d{1,3}){3}|::1|\[::1\])$/i.test(host);
+
 const schema = z.object({
   PORT: z.coerce
     .number(portProblem)
@@ -25,6 +32,20 @@ const schema = z.object({
     .optional(),
   PUBLIC_URL: z
     .url({protocol: /^https?$/, error: 'must be an address such as https://pos.example.com'})
+    .refine(url => {
+      const address = URL.parse(url);
+      return address?.protocol !== 'http:' || isLoopback(address.hostname);
+    }, 'must start with https://, unless it names this machine')
+    .optional(),
+  TLS_CERT: z.string().optional(),
+  TLS_KEY: z.string().optional(),
+  TLS_PROXY: z
+    .string()
+    .transform(list => list.split(',').map(address => address.trim()))
+    .refine(
+      list => list.every(entry => addressOrRange.safeParse(entry).success),
+      'must list the addresses of the proxy, such as 127.0.0.1 or 10.0.0.0/8',
+    )
     .optional(),
   SIGNUP: z.enum(['open', 'closed'], 'must be "open" or "closed"').default('open'),
   LOG_LEVEL: z

@@ -1,6 +1,8 @@
 import {AREAS} from './areas';
 import {buildApi, type ApiOptions} from './http/buildApi';
+import {configuredTls} from './http/transport';
 import {startJobs} from './jobs';
+import {eraseAgain} from './privacy/eraseAgain';
 import type {Services} from './services';
 import {OperatorError} from './settings';
 
@@ -10,17 +12,27 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+async function listen(services: Services, options: ApiOptions) {
+  const {HOST: host, PORT: port} = services.settings;
+  const tls = options.tls ?? configuredTls(services.settings);
+  // However an older database got here, nobody is served from it before this.
+  await eraseAgain(services);
+  const api = await buildApi(services, {...options, tls});
+  const url = await api.listen({host, port}).catch((error: NodeJS.ErrnoException) => {
+    if (error.code === 'EADDRINUSE')
+      throw new OperatorError(`Port ${port} is in use. Set PORT to another.`);
+    throw new OperatorError(`Cannot listen on HOST ${host}, PORT ${port}: ${error.message}`);
+  });
+  return {api, url};
+}
+
 export async function startServer(
   services: Services,
   options: ApiOptions = {},
 ): Promise<RunningServer> {
-  const {HOST: host, PORT: port} = services.settings;
-  const api = await buildApi(services, options);
-  const url = await api.listen({host, port}).catch(async (error: NodeJS.ErrnoException) => {
+  const {api, url} = await listen(services, options).catch(async (error: unknown) => {
     await services.close();
-    if (error.code === 'EADDRINUSE')
-      throw new OperatorError(`Port ${port} is in use. Set PORT to another.`);
-    throw new OperatorError(`Cannot listen on HOST ${host}, PORT ${port}: ${error.message}`);
+    throw error;
   });
   const stopJobs = startJobs(
     services,

@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, {LogController, type FastifyBaseLogger} from 'fastify';
@@ -14,20 +13,25 @@ import {serveSocket} from '../realtime/socket';
 import type {Services} from '../services';
 import type {Api} from './api';
 import {notFound, replyWithError} from './errors';
+import {protectTransport, type Tls} from './transport';
 import {serveWebApp} from './webApp';
 
 export interface ApiOptions {
   /** The built web app. Without it only the API is served. */
   webRoot?: string;
+  /** Without it the server speaks plain HTTP. */
+  tls?: Tls;
   /** Runs before any route is added. Tests use it to watch and disturb requests. */
   prepare?(api: Api): void;
 }
 
 export async function buildApi(
   services: Services,
-  {webRoot, prepare}: ApiOptions = {},
+  {webRoot, tls, prepare}: ApiOptions = {},
 ): Promise<Api> {
   const api = Fastify({
+    https: tls ? {cert: tls.cert, key: tls.key} : null,
+    trustProxy: services.settings.TLS_PROXY ?? false,
     loggerInstance: services.log as FastifyBaseLogger,
     logController: new LogController({disableRequestLogging: true}),
     forceCloseConnections: 'idle',
@@ -46,15 +50,7 @@ export async function buildApi(
   });
   prepare?.(api);
 
-  await api.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        upgradeInsecureRequests: null,
-      },
-    },
-  });
+  await protectTransport(api, tls);
   await api.register(rateLimit, {global: false});
   await api.register(swagger, {
     openapi: {
