@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import {
   backlogSchema,
   field,
@@ -14,7 +15,9 @@ import {signInsOn} from '../accounts/sessions';
 import type {Area} from '../area';
 import {outletsOf} from '../business/outlets';
 import type {Db} from '../db/tables';
+import type {Api} from '../http/api';
 import {ApiError, notAllowed} from '../http/errors';
+import type {Services} from '../services';
 import {decodeCursor, predatesRestore} from './cursor';
 import {Intake} from './intake';
 import {pullPage} from './pull';
@@ -31,8 +34,7 @@ const pullQuerySchema = backlogSchema.extend({
 const readBusiness = (db: Db, id: string) =>
   db.selectFrom('businesses').selectAll().where('id', '=', id).executeTakeFirstOrThrow(signedOut);
 
-export const syncArea: Area = {
-  routes(api, services) {
+function syncRoutes(api: Api, services: Services) {
     const intake = new Intake(services);
 
     api.post(
@@ -79,5 +81,18 @@ export const syncArea: Area = {
           .send(await pullPage(services, business, outlet, since, startOver));
       },
     );
+}
+
+export const syncArea: Area = {
+  async routes(api, services) {
+    await api.register(async scope => {
+      await scope.register(compress, {
+        encodings: ['gzip'],
+        zlibOptions: {level: 3},
+        threshold: 4096,
+        globalDecompression: false,
+      });
+      syncRoutes(scope, services);
+    });
   },
 };
