@@ -7,16 +7,29 @@ import {
   SqliteDialect,
   SqliteDriver,
   type DatabaseConnection,
+  type SqliteDatabase,
 } from 'kysely';
 import {OperatorError} from '../settings';
 import type {Db, Tables} from './tables';
 
 export const databaseFile = (dataDir: string) => join(dataDir, 'pos.sqlite');
 
+const MOST_KEPT_STATEMENTS = 500;
+const LONGEST_KEPT_STATEMENT = 2000;
+
 class ImmediateDriver extends SqliteDriver {
+  constructor(private readonly database: Sqlite.Database) {
+    super({database: withKeptStatements(database)});
+  }
+
   // A plain BEGIN fails at once, instead of waiting, when another process writes first.
   override async beginTransaction(connection: DatabaseConnection) {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  // A full disk ends the transaction by itself, and a failed ROLLBACK would hide that cause.
+  override async rollbackTransaction(connection: DatabaseConnection) {
+    if (this.database.inTransaction) await super.rollbackTransaction(connection);
   }
 }
 
@@ -26,16 +39,34 @@ class AtomicMigrations extends SqliteAdapter {
   }
 }
 
+/** Parsing a small query takes longer than running it, so recent statements are kept. */
+function withKeptStatements(database: Sqlite.Database): SqliteDatabase {
+  const kept = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => void database.close(),
+    prepare(text) {
+      const known = kept.get(text);
+      if (known && !known.busy) return known;
+      const statement = database.prepare(text);
+      if (kept.size === MOST_KEPT_STATEMENTS) kept.clear();
+      if (text.length <= LONGEST_KEPT_STATEMENT) kept.set(text, statement);
+      return statement;
+    },
+  };
+}
+
 export function openSqlite(file: string, {readonly = false} = {}): Db {
   const database = new Sqlite(file, {readonly, timeout: 30_000});
   if (!readonly) {
     database.pragma('journal_mode = WAL');
     database.pragma('synchronous = FULL');
     database.pragma('secure_delete = ON');
+    // Every commit is flushed to the log. Folding the log in less often writes a busy page once.
+    database.pragma('wal_autocheckpoint = 10000');
   }
   database.pragma('cache_size = -48000');
   const dialect = new SqliteDialect({database});
-  dialect.createDriver = () => new ImmediateDriver({database});
+  dialect.createDriver = () => new ImmediateDriver(database);
   dialect.createAdapter = () => new AtomicMigrations();
   return new Kysely<Tables>({dialect});
 }

@@ -1,4 +1,5 @@
 import {chunks} from '../db/chunks';
+import {insertRows} from '../db/insertRows';
 import type {Tables} from '../db/tables';
 import type {Transaction} from './bookkeeper';
 
@@ -25,10 +26,6 @@ export async function rememberApplied(
   {db, businessId}: Transaction,
   operations: AppliedOperation[],
 ) {
-  for (const some of chunks(operations)) {
-    await db
-      .insertInto('operations')
-      .values(some.map(operation => ({...operation, business_id: businessId})))
-      .execute();
-  }
+  const rows = operations.map(operation => ({business_id: businessId, ...operation}));
+  await insertRows(db, rows, some => db.insertInto('operations').values(some));
 }

@@ -9,7 +9,7 @@ import {
   type Records,
   type Workspace,
 } from '@pos/core';
-import {chunks} from '../db/chunks';
+import {insertRows} from '../db/insertRows';
 import type {Db, Tables} from '../db/tables';
 
 /** A record before and after a transaction. `before` is known when the effect read it first. */
@@ -43,7 +43,7 @@ export function rowOf(
   seq: number,
 ): Tables['records'] {
   const record: AnyRecord = after ?? before ?? {id};
-  const {backOffice, ...shared} = record;
+  const {backOffice} = record;
   const day = filedOn(kind, record);
   const parent = after && parentOf(kind, after);
   return {
@@ -56,14 +56,14 @@ export function rowOf(
     day,
     parent: parent && keyOf(kind, parent),
     at: record.at ?? 0,
-    body: after && JSON.stringify(shared),
+    body: after && JSON.stringify(backOffice ? {...after, backOffice: undefined} : after),
     back_office: after && backOffice ? JSON.stringify(backOffice) : null,
   };
 }
 
 export async function writeRows(db: Db, rows: Tables['records'][]): Promise<void> {
-  for (const some of chunks(rows)) {
-    await db
+  await insertRows(db, rows, some =>
+    db
       .insertInto('records')
       .values(some)
       .onConflict(conflict =>
@@ -77,7 +77,6 @@ export async function writeRows(db: Db, rows: Tables['records'][]): Promise<void
           body: ref('excluded.body'),
           back_office: ref('excluded.back_office'),
         })),
-      )
-      .execute();
-  }
+      ),
+  );
 }
