@@ -50,7 +50,7 @@ function dated(envelope: Envelope, deviceId: string, books: Books): Operation {
   // A day apart is a changed cut-off or zone that the device had not yet heard of.
   const day =
     envelope.day && Math.abs(daysBetween(derived, envelope.day)) <= 1 ? envelope.day : derived;
-  return {...envelope, day, deviceId};
+  return {deviceId, ...envelope, day};
 }
 
 /** Makes an operation here and now, on a till or in an online route. */
