@@ -1,5 +1,6 @@
 export * from './codes';
 export * from './edits';
+export * from './file';
 export * from './prices';
 export * from './records';
 export * from './search';

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {defineKind} from '../records/defineKind';
 import * as field from '../records/fields';
+import type {ImportProgress} from './file/wire';
 
 export const categoryFields = z.object({name: field.name, hidden: z.boolean()});
 export type Category = z.infer<typeof categoryFields> & {id: string};
@@ -43,7 +44,15 @@ export interface Product extends z.infer<typeof productFields> {
   unavailableAt: string[];
 }
 
+/** A business has one, for its latest import. While it runs, it keeps a second import out. */
+export interface CatalogueImport extends ImportProgress {
+  id: string;
+  /** When it last made progress. */
+  at: number;
+}
+
 export const catalogueKinds = {
+  catalogueImport: defineKind<CatalogueImport>({reach: 'server'}),
   category: defineKind<Category>({reach: 'business'}),
   priceLevel: defineKind<PriceLevel>({reach: 'business'}),
   product: defineKind<Product>({reach: 'business'}),

@@ -27,6 +27,8 @@ export interface StockMovement extends StockItem {
   /** Signed. For a take, the difference that the count found. */
   qtyMilli: number;
   countedMilli?: number;
+  /** A take that came from a catalogue file. */
+  imported?: true;
   unitCost: number | null;
   /** The sale, refund or stock form that caused it. */
   refId: string;
