@@ -15,6 +15,7 @@ import {useText} from './i18n/useText';
 import {RootGate} from './navigations/RootGate';
 import {GestureRoot} from './platform/gestures';
 import {claimStore} from './platform/host';
+import {ShopGate} from './screens/shop/ShopGate';
 
 startI18n(ALL_TEXTS);
 
@@ -26,7 +27,12 @@ function Restored() {
     () => persistor.getState().bootstrapped,
   );
   useEffect(() => void claimStore(() => setWaiting(true)).then(() => persistor.persist()), []);
-  if (restored) return <RootGate />;
+  if (restored)
+    return (
+      <ShopGate>
+        <RootGate />
+      </ShopGate>
+    );
   if (!waiting) return <Splash />;
   return (
     <Splash title={t('shell.otherTabTitle')} message={t('shell.otherTabBody')}>

@@ -3,6 +3,7 @@ import {Socket} from 'phoenix';
 export interface Listening {
   serverUrl: string;
   topic: string;
+  joinWith?: object;
   /** Gives a fresh access token. Guests have none. */
   authorize?: () => Promise<string>;
   /** Nothing is replayed after a gap, so this is the moment to fetch what was missed. */
@@ -19,6 +20,7 @@ const jittered = (tries: number) => (RECONNECT_MS[tries - 1] ?? 10_000) * (0.5 +
 export function listen({
   serverUrl,
   topic,
+  joinWith,
   authorize,
   onJoin,
   onEvent,
@@ -36,7 +38,7 @@ export function listen({
   const renewToken = async () => void (token = (await authorize?.().catch(() => token)) ?? '');
   socket.onClose(() => void (stopped || renewToken()));
 
-  const channel = socket.channel(topic);
+  const channel = socket.channel(topic, joinWith);
   channel.onMessage = (event, payload: unknown) => {
     if (!/^(phx|chan)_/.test(event)) onEvent(event, payload);
     return payload;

@@ -10,7 +10,7 @@ export const priceOf = (order: {terms: Terms; lines: readonly OrderLine[]}) =>
   priceOrder({...order.terms, lines: order.lines});
 
 export function blankOrder(
-  op: Pick<Operation, 'outletId' | 'at' | 'authorId'>,
+  op: {outletId: string; at: number; authorId: string | null},
   id: string,
   terms: Terms,
 ): Order {

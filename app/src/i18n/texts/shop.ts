@@ -1,3 +1,66 @@
 import type {Texts} from '../startI18n';
 
-export const shopTexts = {} satisfies Texts;
+export const shopTexts = {
+  'shop.search': ['Search the menu', 'Cari di menu'],
+  'shop.categories': ['Categories', 'Kategori'],
+  'shop.table': ['Table {{label}}', 'Meja {{label}}'],
+  'shop.nothing': ['Nothing here matches.', 'Tidak ada yang cocok.'],
+  'shop.more': ['Add {{name}}', 'Tambah {{name}}'],
+  'shop.fewer': ['One fewer {{name}}', 'Kurangi {{name}}'],
+  'shop.viewCart': ['View cart ({{items}})', 'Lihat keranjang ({{items}})'],
+  'shop.cart': ['Your order', 'Pesanan Anda'],
+  'shop.note': ['Note for {{name}}', 'Catatan untuk {{name}}'],
+  'shop.addNote': ['Add a note for {{name}}', 'Tambah catatan untuk {{name}}'],
+  'shop.orderType': ['Order type', 'Jenis pesanan'],
+  'shop.name': ['Your name', 'Nama Anda'],
+  'shop.phone': ['Phone number (optional)', 'Nomor HP (opsional)'],
+  'shop.phoneHint': [
+    'Members earn points with their number.',
+    'Member mendapat poin dengan nomornya.',
+  ],
+  'shop.phoneInvalid': [
+    'Type a number such as 0812 3456 7890.',
+    'Ketik nomor seperti 0812 3456 7890.',
+  ],
+  'shop.address': ['Delivery address', 'Alamat pengantaran'],
+  'shop.place': ['Place order', 'Kirim pesanan'],
+  'shop.payAtTill': ['You pay at the till.', 'Pembayaran dilakukan di kasir.'],
+  'shop.paid': ['Paid. Thank you!', 'Lunas. Terima kasih!'],
+  'shop.number': ['Order {{number}}', 'Pesanan {{number}}'],
+  'shop.status.pending_accept': ['Waiting to be accepted', 'Menunggu diterima'],
+  'shop.status.accepted': ['Accepted and being prepared', 'Diterima dan sedang disiapkan'],
+  'shop.status.ready': ['Ready', 'Siap'],
+  'shop.status.completed': ['Completed', 'Selesai'],
+  'shop.status.rejected': ['Sorry, this order was declined', 'Maaf, pesanan ini ditolak'],
+  'shop.orderMore': ['Order more', 'Pesan lagi'],
+  'shop.lastOrder': ['See your last order', 'Lihat pesanan terakhir'],
+  'shop.privacy': ['Privacy and your data', 'Privasi dan data Anda'],
+  'shop.language': ['Bahasa Indonesia', 'English'],
+  'shop.badLink': [
+    'This is not a shop link. Scan the code again, or ask the staff.',
+    'Ini bukan tautan toko. Pindai ulang kodenya atau tanya karyawan.',
+  ],
+  'shop.offline': [
+    'You are offline. Your cart is kept; try again when you are connected.',
+    'Anda sedang offline. Keranjang tetap tersimpan; coba lagi setelah terhubung.',
+  ],
+  'shop.guest': ['Order from a shop', 'Pesan dari toko'],
+  'shop.link': ['Shop link', 'Tautan toko'],
+  'error.shop_switched_off': [
+    'This shop is not taking online orders.',
+    'Toko ini tidak menerima pesanan online.',
+  ],
+  'error.shop_being_deleted': ['This shop has closed.', 'Toko ini sudah tutup.'],
+  'error.shop_unattended': [
+    'Nobody is at the till right now, so orders cannot be taken. Try again shortly.',
+    'Kasir sedang tidak aktif, jadi pesanan belum bisa diterima. Coba lagi sebentar.',
+  ],
+  'error.table_code_stale': [
+    'This table code is no longer valid. Ask the staff for the new one.',
+    'Kode meja ini sudah tidak berlaku. Minta kode baru kepada karyawan.',
+  ],
+  'error.item_unavailable': [
+    'Something in your cart is no longer available and was taken out. Check your order.',
+    'Ada barang yang sudah tidak tersedia dan dikeluarkan dari keranjang. Periksa pesanan Anda.',
+  ],
+} satisfies Texts;

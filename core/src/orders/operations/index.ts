@@ -1,4 +1,3 @@
-import {shopOperations} from '../../shop/operations';
 import {cancelOrder} from './cancelOrder';
 import {editOrder} from './editOrder';
 import {mergeOrders} from './mergeOrders';
@@ -9,5 +8,4 @@ export const orderOperations = {
   'order.cancel': cancelOrder,
   'order.merge': mergeOrders,
   'order.split': splitOrder,
-  ...shopOperations,
 };
