@@ -1,6 +1,6 @@
 import type {LineShares, PricedOrder} from '../money';
 import type {OrderLine, OrderSource, OrderType, Terms} from '../orders/terms';
-import type {Payment, Tender} from '../payments/records';
+import type {Payment, Split, Tender} from '../payments/records';
 import {defineKind} from '../records/defineKind';
 
 export interface SaleLine extends OrderLine, LineShares {
@@ -37,6 +37,7 @@ export interface Sale extends Till, Omit<PricedOrder, 'lines'> {
   lines: SaleLine[];
   /** They add up to the total. A corrected tender adds a negative payment and a positive one. */
   payments: Payment[];
+  split?: Split;
   pointsEarned: number;
   /** It reused a voucher or sold a line that another till had sold. */
   conflict: boolean;

@@ -114,7 +114,7 @@ function restock(books: Books, op: Reversal, plan: RefundPlan, costs: (number | 
       qtyMilli,
       unitCost: cost === null ? null : scale(cost, ONE_UNIT, qtyMilli),
       refId: op.data.saleId,
-      reason: op.data.reason,
+      reason: '',
       at: op.at,
       day: op.day,
       by: op.authorId,

@@ -6,6 +6,7 @@ declare module '../view' {
   interface ViewScreens {
     Sales: ParamListBase;
     Shift: ParamListBase;
+    Printer: ParamListBase;
   }
 }
 
@@ -25,5 +26,13 @@ export const saleViews: ViewEntry[] = [
     permissions: ['sell'],
     place: 'menu',
     component: lazy(() => import('../../screens/shift/ShiftScreen')),
+  },
+  {
+    name: 'Printer',
+    title: 'view.Printer',
+    icon: 'printer-outline',
+    permissions: ['sell', 'refund', 'seller'],
+    place: 'device',
+    component: lazy(() => import('../../screens/printer/PrinterScreen')),
   },
 ];

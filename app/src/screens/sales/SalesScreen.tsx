@@ -1,40 +1,64 @@
-import {formatRupiah, formatTime} from '@pos/core';
+import {dayInReceiptNumber, findSaleEntries, type SaleEntry} from '@pos/core';
 import {useState} from 'react';
-import {FlatList} from 'react-native';
-import {RowCard} from '../../components/Card';
+import {FlatList, View} from 'react-native';
+import {SearchBar} from '../../components/Input';
 import {COLUMN, Screen} from '../../components/Screen';
-import {Empty, Loading} from '../../components/States';
-import {Txt} from '../../components/Txt';
-import {useDevice} from '../../context/DeviceContext';
-import {useTill} from '../../context/TillContext';
-import {useFiledRecords} from '../../hooks/useRecords';
+import {Empty, Fetched} from '../../components/States';
+import {useSalesOfDay, useToday, useUnsentIds} from '../../hooks/useSalesOfDay';
 import {useText} from '../../i18n/useText';
+import {PrintsWaiting} from '../printer/components/PrintsWaiting';
+import {DayStepper} from './components/DayStepper';
 import {ReceiptSheet} from './components/ReceiptSheet';
+import {SaleRow} from './components/SaleRow';
 
 export default function SalesScreen() {
   const t = useText();
-  const {outlet} = useTill();
-  const sales = useFiledRecords('sale', useDevice().store.today());
-  const [saleId, setSaleId] = useState<string | null>(null);
+  const today = useToday();
+  const [chosenDay, setDay] = useState<string | null>(null);
+  const [search, setSearch] = useState('');
+  const [opened, setOpened] = useState<SaleEntry | null>(null);
+  const day = chosenDay ?? today;
+  const query = useSalesOfDay(day, today);
+  const unsent = useUnsentIds();
+
+  function searchFor(typed: string) {
+    setSearch(typed);
+    const named = dayInReceiptNumber(typed);
+    if (named) setDay(named < today ? named : null);
+  }
+
   return (
     <Screen title={t('view.Sales')}>
-      <FlatList
-        data={[...(sales ?? [])].sort((a, b) => b.at - a.at)}
-        contentContainerClassName={COLUMN}
-        ListEmptyComponent={
-          sales ? <Empty icon="receipt-text-outline" message={t('sales.empty')} /> : <Loading />
-        }
-        renderItem={({item}) => (
-          <RowCard
-            icon="receipt-text-outline"
-            title={formatTime(item.at, outlet.timeZone)}
-            subtitle={item.receiptNo}
-            onPress={() => setSaleId(item.id)}>
-            <Txt look="money">{formatRupiah(item.total)}</Txt>
-          </RowCard>
+      <View className="w-full max-w-3xl gap-3 self-center px-4 pt-4">
+        <SearchBar label={t('sales.search')} value={search} onChangeText={searchFor} />
+        <DayStepper day={day} today={today} onChange={setDay} />
+        <PrintsWaiting />
+      </View>
+      <Fetched query={query}>
+        {entries => (
+          <FlatList
+            data={findSaleEntries(entries, search)}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName={COLUMN}
+            ListEmptyComponent={
+              <Empty
+                icon="receipt-text-outline"
+                message={t(search.trim() ? 'sales.noMatch' : 'sales.empty')}
+              />
+            }
+            renderItem={({item}) => (
+              <SaleRow entry={item} pending={unsent.has(item.id)} onPress={() => setOpened(item)} />
+            )}
+          />
         )}
-      />
-      {saleId && <ReceiptSheet saleId={saleId} onClose={() => setSaleId(null)} />}
+      </Fetched>
+      {opened && (
+        <ReceiptSheet
+          saleId={opened.saleId}
+          refundId={opened.state === 'refund' ? opened.id : undefined}
+          onClose={() => setOpened(null)}
+        />
+      )}
     </Screen>
   );
 }

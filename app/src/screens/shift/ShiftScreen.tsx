@@ -1,66 +1,87 @@
-import {cashDifference, expectedCash, field, formatRupiah} from '@pos/core';
+import {addDays, can, formatDateTime, formatTime, LIMITS, type Shift} from '@pos/core';
 import {useState} from 'react';
-import * as z from 'zod';
-import {Button} from '../../components/Button';
-import {Card, FigureRow} from '../../components/Card';
-import {TextField} from '../../components/Fields';
+import {View} from 'react-native';
+import {Badge, RowCard, SectionTitle} from '../../components/Card';
 import {Page, Screen} from '../../components/Screen';
+import {Empty} from '../../components/States';
+import {useTill} from '../../context/TillContext';
 import {useOpenShift} from '../../hooks/useOpenShift';
-import {useFiledRecord} from '../../hooks/useRecords';
-import {useSubmit} from '../../hooks/useSubmit';
-import {typedMoney, useTypedForm} from '../../hooks/useTypedForm';
-import {useText} from '../../i18n/useText';
-import {newId} from '../../utils/newId';
+import {useFiledRecords, useRecord, useRecords} from '../../hooks/useRecords';
+import {useToday} from '../../hooks/useSalesOfDay';
+import {useLanguage, useText} from '../../i18n/useText';
+import {DayStepper} from '../sales/components/DayStepper';
+import {CountSheet} from './components/CountSheet';
 import {OpenShiftCard} from './components/OpenShiftCard';
+import {RunningShift} from './components/RunningShift';
+import {ShiftSheet} from './components/ShiftSheet';
+import {ShiftVerdict} from './components/ShiftVerdict';
 
-const schema = z.object({countedCash: typedMoney(field.rupiah)});
-
-function CloseShiftCard({
-  shiftId,
-  onClosed,
-}: {
-  shiftId: string;
-  onClosed: (shiftId: string) => void;
-}) {
+function ShiftRow({shift, onPress}: {shift: Shift; onPress: () => void}) {
   const t = useText();
-  const submit = useSubmit();
-  const [id] = useState(newId);
-  const {control, handleSubmit} = useTypedForm(schema, {countedCash: ''});
-  const close = handleSubmit(async ({countedCash}) => {
-    if (await submit([{id, kind: 'shift.close', data: {shiftId, countedCash}}])) onClosed(shiftId);
-  });
+  const {timeZone} = useTill().outlet;
+  const terminal = useRecord('terminal', shift.terminalId);
+  const cashier = useRecord('staff', shift.cashierId);
+  const opened = formatDateTime(shift.openedAt, timeZone, useLanguage());
   return (
-    <Card>
-      <TextField control={control} name="countedCash" label={t('shift.counted')} money />
-      <Button label={t('shift.close')} onPress={close} />
-    </Card>
+    <RowCard
+      title={`${terminal?.name} · ${cashier?.name}`}
+      subtitle={shift.closing ? `${opened} – ${formatTime(shift.closing.at, timeZone)}` : opened}
+      onPress={onPress}>
+      <View>
+        {shift.closing ? (
+          <ShiftVerdict brief shift={shift} />
+        ) : (
+          <Badge label={t('shift.running')} />
+        )}
+      </View>
+    </RowCard>
   );
 }
 
 export default function ShiftScreen() {
   const t = useText();
+  const {staff} = useTill();
+  const today = useToday();
   const shift = useOpenShift();
-  const [closedId, setClosedId] = useState('');
-  const closed = useFiledRecord('shift', closedId);
+  const [chosenDay, setDay] = useState<string | null>(null);
+  const [countingId, setCountingId] = useState<string | null>(null);
+  const [shownId, setShownId] = useState<string | null>(null);
+  const day = chosenDay ?? today;
+  const overseer = can(staff, ['reports']);
+  const elsewhere = useRecords('shift').filter(({id}) => overseer && id !== shift?.id);
+  const closed = useFiledRecords('shift', day)
+    ?.filter(({cashierId, closing}) => overseer || [cashierId, closing?.by].includes(staff.id))
+    .sort((a, b) => b.openedAt - a.openedAt);
+  const kept = day >= addDays(today, -LIMITS.historyDays);
+  const row = (other: Shift) => (
+    <ShiftRow key={other.id} shift={other} onPress={() => setShownId(other.id)} />
+  );
+
   return (
     <Screen title={t('view.Shift')}>
       <Page>
-        {shift ? <CloseShiftCard shiftId={shift.id} onClosed={setClosedId} /> : <OpenShiftCard />}
-        {!shift && closed?.closing && (
-          <Card>
-            <FigureRow label={t('shift.expected')} value={formatRupiah(expectedCash(closed))} />
-            <FigureRow
-              label={t('shift.counted')}
-              value={formatRupiah(closed.closing.countedCash)}
-            />
-            <FigureRow
-              strong
-              label={t('shift.difference')}
-              value={formatRupiah(cashDifference(closed) ?? 0)}
-            />
-          </Card>
+        {shift ? (
+          <RunningShift shift={shift} onCount={() => setCountingId(shift.id)} />
+        ) : (
+          <OpenShiftCard />
+        )}
+        {elsewhere.length > 0 && <SectionTitle title={t('shift.otherTills')} />}
+        {elsewhere.map(row)}
+        <SectionTitle title={t('shift.past')} />
+        <DayStepper day={day} today={today} onChange={setDay} />
+        {closed?.map(row)}
+        {closed?.length === 0 && (
+          <Empty icon="history" message={t(kept ? 'shift.nonePast' : 'shift.inReports')} />
         )}
       </Page>
+      {countingId && (
+        <CountSheet
+          shiftId={countingId}
+          onCounted={() => setShownId(countingId)}
+          onClose={() => setCountingId(null)}
+        />
+      )}
+      {shownId && <ShiftSheet shiftId={shownId} onClose={() => setShownId(null)} />}
     </Screen>
   );
 }
