@@ -35,52 +35,52 @@ const readBusiness = (db: Db, id: string) =>
   db.selectFrom('businesses').selectAll().where('id', '=', id).executeTakeFirstOrThrow(signedOut);
 
 function syncRoutes(api: Api, services: Services) {
-    const intake = new Intake(services);
+  const intake = new Intake(services);
 
-    api.post(
-      '/sync/push',
-      {
-        config: {access: 'staff'},
-        bodyLimit: LIMITS.pushBytes,
-        schema: {body: pushRequestSchema, querystring: backlogSchema},
-      },
-      async (request): Promise<PushReply> => {
-        const caller = staffCaller(request);
-        const {cursor, operations} = request.body;
-        const business = await readBusiness(services.db, caller.businessId);
-        if (cursor && predatesRestore(decodeCursor(cursor), business)) {
-          throw new ApiError(
-            409,
-            SERVER_RESTORED,
-            'The server was restored. Send the kept operations again.',
-          );
-        }
-        const signIns = await signInsOn(services, caller.deviceId);
-        const sender = {...caller, signIns, restoredAt: business.restored_at};
-        const results = await intake.receive(sender, operations);
-        await noteContact(services, caller, request.query);
-        return {results, history: business.history};
-      },
-    );
+  api.post(
+    '/sync/push',
+    {
+      config: {access: 'staff'},
+      bodyLimit: LIMITS.pushBytes,
+      schema: {body: pushRequestSchema, querystring: backlogSchema},
+    },
+    async (request): Promise<PushReply> => {
+      const caller = staffCaller(request);
+      const {cursor, operations} = request.body;
+      const business = await readBusiness(services.db, caller.businessId);
+      if (cursor && predatesRestore(decodeCursor(cursor), business)) {
+        throw new ApiError(
+          409,
+          SERVER_RESTORED,
+          'The server was restored. Send the kept operations again.',
+        );
+      }
+      const signIns = await signInsOn(services, caller.deviceId);
+      const sender = {...caller, signIns, restoredAt: business.restored_at};
+      const results = await intake.receive(sender, operations);
+      await noteContact(services, caller, request.query);
+      return {results, history: business.history};
+    },
+  );
 
-    api.get(
-      '/sync/pull',
-      {config: {access: 'staff'}, schema: {querystring: pullQuerySchema}},
-      async (request, reply) => {
-        const caller = staffCaller(request);
-        const {startOver, pending, parked} = request.query;
-        const since = request.query.since ? decodeCursor(request.query.since) : undefined;
-        const outletId =
-          request.query.outletId ?? since?.outletId ?? (await outletsOf(services, caller))[0]?.id;
-        if (!outletId) throw notAllowed();
-        const outlet = await requireOutlet(services, caller, outletId);
-        await noteContact(services, caller, {outletId: outlet.id, pending, parked});
-        const business = await readBusiness(services.db, caller.businessId);
-        return reply
-          .type('application/json')
-          .send(await pullPage(services, business, outlet, since, startOver));
-      },
-    );
+  api.get(
+    '/sync/pull',
+    {config: {access: 'staff'}, schema: {querystring: pullQuerySchema}},
+    async (request, reply) => {
+      const caller = staffCaller(request);
+      const {startOver, pending, parked} = request.query;
+      const since = request.query.since ? decodeCursor(request.query.since) : undefined;
+      const outletId =
+        request.query.outletId ?? since?.outletId ?? (await outletsOf(services, caller))[0]?.id;
+      if (!outletId) throw notAllowed();
+      const outlet = await requireOutlet(services, caller, outletId);
+      await noteContact(services, caller, {outletId: outlet.id, pending, parked});
+      const business = await readBusiness(services.db, caller.businessId);
+      return reply
+        .type('application/json')
+        .send(await pullPage(services, business, outlet, since, startOver));
+    },
+  );
 }
 
 export const syncArea: Area = {
