@@ -22,3 +22,8 @@ export interface ErasedIds {
   businessIds: string[];
   personIds: string[];
 }
+
+export interface ExportLink {
+  path: string;
+  name: string;
+}

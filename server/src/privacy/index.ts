@@ -7,6 +7,7 @@ import {compact} from './compaction';
 import {flagOverdueRequests} from './customerErasure';
 import {keepDeadlines} from './deadlines';
 import {saveList} from './erasureList';
+import {exportRoutes} from './export';
 import {publicRoutes} from './publicRoutes';
 import {purgeDueBusinesses} from './purge';
 import {requestRoutes} from './requestRoutes';
@@ -20,11 +21,12 @@ export async function finishDeletions(services: Services): Promise<void> {
 export const privacyArea: Area = {
   migrations: privacyMigrations,
   project: keepDeadlines,
-  routes(api, services) {
+  async routes(api, services) {
     businessDeletionRoutes(api, services);
     accountDeletionRoutes(api, services);
     requestRoutes(api, services);
     publicRoutes(api, services);
+    await exportRoutes(api, services);
   },
   jobs: [
     {name: 'deletions', everyMs: MINUTE_MS, run: finishDeletions},
