@@ -38,7 +38,7 @@ const DEVICE = {
 };
 
 export default typescript.config(
-  {ignores: ['dist', 'test-results', 'app/{android,ios,windows}', 'app/web/generated']},
+  {ignores: ['dist', 'build', 'test-results', 'app/{android,ios,windows}', 'app/web/generated']},
   js.configs.recommended,
   typescript.configs.recommended,
   {

@@ -3,6 +3,7 @@ import {useEffect, useState, useSyncExternalStore} from 'react';
 import {StatusBar} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
+import {CrashGuard} from './components/CrashGuard';
 import {Logo} from './components/Logo';
 import {Notices} from './components/notices';
 import {Splash} from './components/Splash';
@@ -47,7 +48,9 @@ function Themed() {
   return (
     <ThemeProvider dark={dark}>
       <StatusBar barStyle="light-content" />
-      <Restored />
+      <CrashGuard>
+        <Restored />
+      </CrashGuard>
       <Notices />
     </ThemeProvider>
   );

@@ -6,6 +6,7 @@
     <meta name="theme-color" content="#5558F0" />
     <title>Multi Outlet POS</title>
     <link rel="icon" href="/icon.svg" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
   </head>
   <body>
     <div id="root"></div>

@@ -24,6 +24,10 @@ export const shellTexts = {
     'Nothing has been lost. Trying again…',
     'Tidak ada yang hilang. Mencoba lagi…',
   ],
+  'shell.crashed': [
+    'Something went wrong on this screen. Your cart and unsent sales are safe.',
+    'Terjadi kesalahan di layar ini. Keranjang dan penjualan yang belum terkirim tetap aman.',
+  ],
   'settings.appearance': ['Appearance', 'Tampilan'],
   'settings.darkMode': ['Dark mode', 'Mode gelap'],
   'settings.language': ['Language', 'Bahasa'],

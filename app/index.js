@@ -1,0 +1,7 @@
+import './src/platform/hermes';
+import './global.css';
+import {AppRegistry} from 'react-native';
+import app from './app.json';
+import {App} from './src/App';
+
+AppRegistry.registerComponent(app.name, () => App);
