@@ -116,10 +116,13 @@ export function factsOf(entry: Entry): Fact[] {
 export class FactSheet {
   private readonly byPlace = new Map<string, Fact>();
 
-  add(fact: Fact, sign = 1): void {
-    const place = `${fact.cube} ${fact.day} ${fact.outletId} ${fact.key} ${fact.part}`;
+  /** Another `day` or `outletId` files the fact under a wider place, such as its month. */
+  add(fact: Fact, sign = 1, day = fact.day, outletId = fact.outletId): void {
+    const {cube, key, part} = fact;
+    const place = `${cube} ${day} ${outletId} ${key} ${part}`;
     let sum = this.byPlace.get(place);
-    if (!sum) this.byPlace.set(place, (sum = {...fact, measures: noMeasures()}));
+    if (!sum)
+      this.byPlace.set(place, (sum = {cube, day, outletId, key, part, measures: noMeasures()}));
     addMeasures(sum.measures, fact.measures, sign);
   }
 

@@ -108,6 +108,7 @@ export function chartOf(
 async function comparison(report: RollupReport, run: Run) {
   if (lengthOf(run.scope) > LONGEST_COMPARISON_DAYS) return null;
   const range = previousRange(run.scope);
+  if (range.from < (run.source.firstDay ?? '')) return null;
   const scopes = [{...run.scope, ...range}];
   const main = mainFigureOf(report);
   const byDay = report === ROLLUP_REPORTS.day;

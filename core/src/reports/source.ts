@@ -34,6 +34,8 @@ export interface Scan<K extends Kind> {
 
 /** Where a report's data comes from: rollups and SQL on the server, the store on a device. */
 export interface ReportSource extends Pick<RecordSource, 'load'> {
+  /** Set when earlier days are missing, so that nothing is compared with them. */
+  firstDay?: string;
   sum(query: RollupQuery): Promise<Group[]>;
   /** Hands the records over in batches, so that a long range is never in memory at once. */
   scan<K extends Kind>(scan: Scan<K>, visit: (records: Records[K][]) => unknown): Promise<void>;

@@ -1,6 +1,6 @@
 import {FactSheet, MEASURES, type Fact} from '@pos/core';
 import {sql} from 'kysely';
-import {chunks} from '../db/chunks';
+import {insertRows} from '../db/insertRows';
 import type {Db} from '../db/tables';
 import type {Projection} from '../records/recordTable';
 import {EVERY_OUTLET, isSummedOverOutlets, PLACE_COLUMNS, type RollupRow} from './tables';
@@ -9,14 +9,15 @@ const ADD_TO_ROW = Object.fromEntries(
   MEASURES.map(name => [name, sql.raw<number>(`rollups."${name}" + excluded."${name}"`)]),
 );
 
-/** Adds the sheet's facts to their days and months. */
-export async function addToRollups(db: Db, businessId: string, days: FactSheet): Promise<void> {
-  for (const fact of days.facts()) {
-    if (isSummedOverOutlets(fact.cube)) days.add({...fact, outletId: EVERY_OUTLET});
-  }
-  const daily = days.facts();
+/** Adds the sheet's facts to their days and months, in one statement. */
+export function addToRollups(db: Db, businessId: string, sheet: FactSheet): Promise<void> {
+  const overOutlets = new FactSheet();
+  const days = sheet.facts();
+  for (const fact of days)
+    if (isSummedOverOutlets(fact.cube)) overOutlets.add(fact, 1, fact.day, EVERY_OUTLET);
+  for (const fact of overOutlets.facts()) days.push(fact);
   const months = new FactSheet();
-  for (const fact of daily) months.add({...fact, day: `${fact.day.slice(0, 7)}-01`});
+  for (const fact of days) months.add(fact, 1, `${fact.day.slice(0, 7)}-01`);
 
   const rowOf =
     (grain: RollupRow['grain']) =>
@@ -30,13 +31,12 @@ export async function addToRollups(db: Db, businessId: string, days: FactSheet):
       part,
       ...measures,
     });
-  for (const rows of chunks([...daily.map(rowOf('d')), ...months.facts().map(rowOf('m'))], 1000)) {
-    await db
+  return insertRows(db, [...days.map(rowOf('d')), ...months.facts().map(rowOf('m'))], rows =>
+    db
       .insertInto('rollups')
       .values(rows)
-      .onConflict(conflict => conflict.columns(PLACE_COLUMNS).doUpdateSet(ADD_TO_ROW))
-      .execute();
-  }
+      .onConflict(conflict => conflict.columns(PLACE_COLUMNS).doUpdateSet(ADD_TO_ROW)),
+  );
 }
 
 /** Takes each changed sale or refund out as it was and puts it in as it is. */
