@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import type {AccessClaims, Grant, OutletChoice, Tokens} from '@pos/core';
+import type {AccessClaims, Grant, IssuedCode, OutletChoice, Tokens} from '@pos/core';
 import {jwtDecode} from 'jwt-decode';
 import type {Services} from '../../server/src/services';
 
@@ -61,6 +61,38 @@ export async function createOwner(
   return {email, id, token, businessId, outletId: outlet.id, terminalId: outlet.terminals[0].id};
 }
 export type Owner = Awaited<ReturnType<typeof createOwner>>;
+
+export async function invite(
+  url: string,
+  owner: Owner,
+  grant: Partial<Grant> & {email?: string} = {},
+) {
+  const body = {
+    email: `${randomUUID()}@example.com`,
+    role: 'cashier',
+    extraPermissions: [],
+    outletIds: [owner.outletId],
+    ...grant,
+  };
+  const issued = await expectOk<IssuedCode & {id: string}>(url, 'POST /invites', {
+    token: owner.token,
+    body,
+  });
+  return {...issued, email: body.email};
+}
+
+/** Adds an employee through an invite, for a server in another process. */
+export async function hireByInvite(
+  url: string,
+  owner: Owner,
+  {name = 'Budi', ...grant}: Partial<Grant> & {name?: string} = {},
+) {
+  const {code, email} = await invite(url, owner, grant);
+  const {accessToken: token} = await expectOk<Tokens>(url, 'POST /auth/join', {
+    body: {code, name, password: PASSWORD},
+  });
+  return {...owner, email, token, id: jwtDecode<AccessClaims>(token).sub};
+}
 
 /** Adds an employee without going through an invite. */
 export async function hire(

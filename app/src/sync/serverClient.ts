@@ -28,8 +28,10 @@ export interface Request {
 export interface ClientOptions {
   baseUrl(): string;
   refreshToken(): Promise<string | null>;
+  /** The token's claims are the person's current role and outlets. */
+  onRefreshed?(accessToken: string): void;
   /** The server refused the refresh token, so the person has to sign in again. */
-  onSignedOut(): void;
+  onSignedOut?(): void;
   fetch?: typeof fetch;
 }
 
@@ -42,11 +44,11 @@ export class ServerClient {
 
   async request<T>(request: Request): Promise<T> {
     if (request.anonymous) return this.send(request, null);
+    const token = this.accessToken ?? (await this.refresh());
     try {
-      return await this.send(request, this.accessToken ?? (await this.refresh()));
+      return await this.send(request, token);
     } catch (error) {
-      if (!(error instanceof RequestFailure && error.status === 401 && this.accessToken))
-        throw error;
+      if (!(error instanceof RequestFailure && error.status === 401)) throw error;
       return this.send(request, await this.refresh());
     }
   }
@@ -66,9 +68,11 @@ export class ServerClient {
         {method: 'POST', path: '/auth/refresh', body: {refreshToken}},
         null,
       );
+      this.options.onRefreshed?.(tokens.accessToken);
       return (this.accessToken = tokens.accessToken);
     } catch (error) {
-      if (error instanceof RequestFailure && error.code === SIGNED_OUT) this.options.onSignedOut();
+      if (error instanceof RequestFailure && error.code === SIGNED_OUT)
+        this.options.onSignedOut?.();
       throw error;
     }
   }

@@ -3,7 +3,7 @@ import type {Books} from '../operations/books';
 import type {newBusinessSchema} from './accounts';
 import {OUTLET_DEFAULTS} from './records';
 
-const FIRST_NAMES = {
+export const FIRST_NAMES = {
   en: {terminal: 'Till 1', priceLevel: 'Retail'},
   id: {terminal: 'Kasir 1', priceLevel: 'Eceran'},
 };

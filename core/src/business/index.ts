@@ -2,6 +2,6 @@ export * from './accounts';
 export * from './codes';
 export * from './devices';
 export * from './foundBusiness';
-export {differsAt, MOST_PRODUCTS_PER_COPY} from './operations/copyOutletPrices';
+export * from './newOutlet';
 export * from './permissions';
 export * from './records';

@@ -8,7 +8,7 @@ import {createBusiness} from '../../services/account';
 import {AccountActions} from './components/AccountActions';
 import {AuthFrame} from './components/AuthFrame';
 
-export function CreateBusinessScreen() {
+export function CreateBusinessScreen({onEnterCode}: {onEnterCode: () => void}) {
   const t = useText();
   const language = useLanguage();
   const {control, handleSubmit, setError, formState} = useTypedForm(newBusinessSchema, {
@@ -39,6 +39,7 @@ export function CreateBusinessScreen() {
         {formState.errors.root?.message && <Banner message={formState.errors.root.message} />}
         <Button label={t('founding.title')} busy={formState.isSubmitting} onPress={submit} />
       </Card>
+      <Button kind="quiet" label={t('founding.invited')} onPress={onEnterCode} />
       <AccountActions />
     </AuthFrame>
   );

@@ -1,26 +1,31 @@
 import {loginSchema, registerSchema} from '@pos/core';
 import {useState} from 'react';
+import {View} from 'react-native';
 import * as z from 'zod';
 import {Button} from '../../components/Button';
 import {Banner, Card} from '../../components/Card';
 import {TextField} from '../../components/Fields';
-import {useAppDispatch, useAppSelector} from '../../features/hooks';
-import {serverChosen} from '../../features/session';
+import {useAppSelector} from '../../features/hooks';
 import {useTypedForm} from '../../hooks/useTypedForm';
 import {explain, useText} from '../../i18n/useText';
-import {fixedServerUrl} from '../../platform/host';
 import {authenticate} from '../../services/account';
 import {serverAddress} from '../../utils/serverAddress';
 import {AuthFrame} from './components/AuthFrame';
+import {ServerField} from './components/ServerField';
 
 const SCHEMAS = {
   login: loginSchema.extend({name: z.string(), serverUrl: serverAddress}),
   register: registerSchema.extend({serverUrl: serverAddress}),
 };
 
-export function SignInScreen() {
+interface SignInProps {
+  onEnterCode: () => void;
+  /** Leads back to the people who can switch in by PIN. */
+  onBack?: () => void;
+}
+
+export function SignInScreen({onEnterCode, onBack}: SignInProps) {
   const t = useText();
-  const dispatch = useAppDispatch();
   const [action, setAction] = useState<keyof typeof SCHEMAS>('login');
   const registering = action === 'register';
   const lastServerUrl = useAppSelector(state => state.session.serverUrl);
@@ -32,8 +37,7 @@ export function SignInScreen() {
   });
 
   const submit = handleSubmit(async ({serverUrl, ...credentials}) => {
-    dispatch(serverChosen(serverUrl));
-    await authenticate(action, credentials).catch(error =>
+    await authenticate(serverUrl, action, credentials).catch(error =>
       setError('root', {message: explain(error)}),
     );
   });
@@ -41,16 +45,7 @@ export function SignInScreen() {
   return (
     <AuthFrame title={t('app.name')} subtitle={t('auth.tagline')}>
       <Card className="gap-4 p-5">
-        {fixedServerUrl === null && (
-          <TextField
-            control={control}
-            name="serverUrl"
-            label={t('auth.server')}
-            inputMode="url"
-            autoCapitalize="none"
-            placeholder="https://"
-          />
-        )}
+        <ServerField control={control} />
         {registering && (
           <TextField control={control} name="name" label={t('auth.yourName')} autoComplete="name" />
         )}
@@ -77,11 +72,15 @@ export function SignInScreen() {
           onPress={submit}
         />
       </Card>
-      <Button
-        kind="quiet"
-        label={t(registering ? 'auth.toSignIn' : 'auth.toRegister')}
-        onPress={() => setAction(registering ? 'login' : 'register')}
-      />
+      <View>
+        <Button
+          kind="quiet"
+          label={t(registering ? 'auth.toSignIn' : 'auth.toRegister')}
+          onPress={() => setAction(registering ? 'login' : 'register')}
+        />
+        <Button kind="quiet" label={t('code.enter')} onPress={onEnterCode} />
+        {onBack && <Button kind="quiet" label={t('common.back')} onPress={onBack} />}
+      </View>
     </AuthFrame>
   );
 }

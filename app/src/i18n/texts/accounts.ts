@@ -1,0 +1,148 @@
+import type {Texts} from '../startI18n';
+
+export const accountTexts = {
+  'auth.tagline': [
+    'The till that keeps selling when the network stops.',
+    'Kasir yang tetap jalan saat internet mati.',
+  ],
+  'auth.signIn': ['Sign in', 'Masuk'],
+  'auth.register': ['Create account', 'Buat akun'],
+  'auth.toRegister': ['New here? Create an account', 'Baru di sini? Buat akun'],
+  'auth.toSignIn': ['I already have an account', 'Saya sudah punya akun'],
+  'auth.yourName': ['Your name', 'Nama Anda'],
+  'auth.email': ['E-mail', 'E-mail'],
+  'auth.password': ['Password', 'Kata sandi'],
+  'auth.server': ['Server address', 'Alamat server'],
+  'auth.serverInvalid': [
+    'Type an address that starts with https://.',
+    'Ketik alamat yang diawali https://.',
+  ],
+  'founding.title': ['Create business', 'Buat usaha'],
+  'founding.subtitle': [
+    'Name your business and its first outlet. You can add more outlets later.',
+    'Beri nama usaha dan outlet pertama Anda. Outlet lain bisa ditambah nanti.',
+  ],
+  'founding.name': ['Business name', 'Nama usaha'],
+  'founding.outletName': ['Outlet name', 'Nama outlet'],
+  'picker.title': ['Choose outlet', 'Pilih outlet'],
+  'picker.subtitle': ['Which till is this device?', 'Perangkat ini dipakai di kasir mana?'],
+  'picker.empty': [
+    'You are not assigned to an outlet yet. Ask the owner.',
+    'Anda belum ditugaskan di outlet mana pun. Hubungi pemilik.',
+  ],
+  'role.owner': ['Owner', 'Pemilik'],
+  'role.cashier': ['Cashier', 'Kasir'],
+  'role.stock': ['Stock keeper', 'Petugas stok'],
+  'role.seller': ['Online seller', 'Penjual online'],
+  'role.crm': ['CRM staff', 'Staf CRM'],
+  'error.wrong_credentials': [
+    'The e-mail address or password is wrong.',
+    'E-mail atau kata sandi salah.',
+  ],
+  'error.wrong_password': ['The password is wrong.', 'Kata sandi salah.'],
+  'error.email_taken': [
+    'This e-mail address already has an account. Sign in instead.',
+    'E-mail ini sudah punya akun. Silakan masuk.',
+  ],
+  'error.already_in_business': [
+    'This account already belongs to a business. Sign in to it, or use another address.',
+    'Akun ini sudah tergabung dalam usaha. Silakan masuk, atau pakai e-mail lain.',
+  ],
+  'error.signup_closed': [
+    'This server is closed to new businesses.',
+    'Server ini tidak menerima usaha baru.',
+  ],
+  'auth.signOutBody': [
+    'You are out at once. Anything not yet sent stays on this device and is sent when there is a connection.',
+    'Anda langsung keluar. Data yang belum terkirim tetap di perangkat ini dan dikirim saat ada koneksi.',
+  ],
+  'founding.invited': ['I was invited to a business', 'Saya diundang ke sebuah usaha'],
+  'picker.notYours': [
+    'This device is set to an outlet that you are not assigned to. Choose one of yours, or let someone else use it.',
+    'Perangkat ini diatur untuk outlet yang bukan tugas Anda. Pilih outlet Anda, atau serahkan ke pengguna lain.',
+  ],
+  'picker.closed': [
+    'This device’s outlet or terminal has been closed. Choose another.',
+    'Outlet atau terminal perangkat ini sudah ditutup. Pilih yang lain.',
+  ],
+  'picker.switching': ['Switching outlet…', 'Berpindah outlet…'],
+  'picker.progress': ['{{records}} records so far', '{{records}} data sejauh ini'],
+  'picker.switchFailed': [
+    'Could not switch outlet, so this till is as it was. Check the network and try again.',
+    'Gagal berpindah outlet, jadi kasir ini tidak berubah. Periksa jaringan lalu coba lagi.',
+  ],
+  'picker.switchNote': [
+    'Switching needs a connection. Whatever is pending here is sent first.',
+    'Berpindah outlet perlu koneksi. Data yang belum terkirim dikirim lebih dulu.',
+  ],
+  'picker.shiftOpen': [
+    'This till’s shift stays open until you come back and close it.',
+    'Shift kasir ini tetap berjalan sampai Anda kembali dan mengakhirinya.',
+  ],
+  'lock.title': ['Who is at the till?', 'Siapa yang bertugas?'],
+  'lock.subtitle': ['Tap your name and type your PIN.', 'Ketuk nama Anda lalu ketik PIN.'],
+  'lock.someoneElse': ['Someone else', 'Pengguna lain'],
+  'lock.switchUser': ['Switch user', 'Ganti pengguna'],
+  'pin.label': ['PIN', 'PIN'],
+  'pin.enter': ['Type your PIN', 'Ketik PIN Anda'],
+  'pin.set': ['Set PIN', 'Atur PIN'],
+  'pin.current': ['Your current PIN', 'PIN Anda saat ini'],
+  'pin.choose': ['Choose a PIN', 'Buat PIN'],
+  'pin.repeat': ['Type it again', 'Ketik sekali lagi'],
+  'pin.purpose': [
+    'Six digits that let you back in on this device, even offline.',
+    'Enam angka untuk masuk lagi di perangkat ini, juga saat offline.',
+  ],
+  'pin.differ': ['The two PINs differ. Start again.', 'Kedua PIN berbeda. Ulangi dari awal.'],
+  'pin.wrong': ['Wrong PIN.', 'PIN salah.'],
+  'pin.blocked': [
+    'Too many wrong PINs. Try again in {{wait}}.',
+    'Terlalu sering salah. Coba lagi dalam {{wait}}.',
+  ],
+  'pin.forgot': ['Forgot it? Use your password', 'Lupa? Pakai kata sandi'],
+  'pin.needsPassword': [
+    'You have no PIN on this device. Sign in with your password.',
+    'Anda tidak punya PIN di perangkat ini. Masuk dengan kata sandi.',
+  ],
+  'password.change': ['Change password', 'Ubah kata sandi'],
+  'password.changeHint': [
+    'This signs you out on your other devices.',
+    'Anda akan keluar dari perangkat lain.',
+  ],
+  'password.current': ['Current password', 'Kata sandi saat ini'],
+  'password.new': ['New password', 'Kata sandi baru'],
+  'password.changed': ['Password changed', 'Kata sandi diubah'],
+  'code.enter': ['I have a code, or forgot my password', 'Saya punya kode, atau lupa kata sandi'],
+  'code.title': ['Enter your code', 'Masukkan kode'],
+  'code.subtitle': [
+    'Invite and password-reset codes come from the owner. An owner gets theirs from whoever runs the server.',
+    'Kode undangan dan kode atur ulang kata sandi diberikan pemilik. Pemilik memintanya ke pengelola server.',
+  ],
+  'code.label': ['Code', 'Kode'],
+  'code.openApp': ['Open in the installed app', 'Buka di aplikasi terpasang'],
+  'join.title': ['Join {{business}}', 'Bergabung dengan {{business}}'],
+  'join.hasAccount': [
+    'This address already has an account. Type its password.',
+    'E-mail ini sudah punya akun. Ketik kata sandinya.',
+  ],
+  'join.accept': ['Join', 'Bergabung'],
+  'reset.title': ['Choose a new password', 'Buat kata sandi baru'],
+  'reset.save': ['Save and sign in', 'Simpan dan masuk'],
+  'error.deactivated': [
+    'This account has been deactivated. Ask the owner.',
+    'Akun ini sudah dinonaktifkan. Hubungi pemilik.',
+  ],
+  'error.invalid_code': [
+    'This code is wrong, used or over seven days old. If you have used it, sign in; otherwise ask for a new one.',
+    'Kode ini salah, sudah dipakai, atau lewat tujuh hari. Jika sudah Anda pakai, silakan masuk; jika belum, minta kode baru.',
+  ],
+  'error.no_business': ['Create or join a business first.', 'Buat usaha atau bergabung dulu.'],
+  'error.queue_not_sent': [
+    'What is pending here could not be sent, so the outlet was not switched. Try again.',
+    'Data yang tertunda belum bisa dikirim, jadi outlet tidak dipindah. Coba lagi.',
+  ],
+  'error.till_closed': [
+    'That outlet or terminal has been closed. Choose another.',
+    'Outlet atau terminal itu sudah ditutup. Pilih yang lain.',
+  ],
+} satisfies Texts;
