@@ -57,7 +57,7 @@ export const LOYALTY_ID = '00000000-0000-0000-0000-000000000000';
 export const memberKinds = {
   member: defineKind<Member>({
     reach: 'business',
-    parent: member => (member.aliasOf === null && member.phone !== '' ? member.phone : null),
+    parent: member => member.aliasOf ?? (member.phone || null),
   }),
   pointEntry: defineKind<PointEntry>({
     reach: 'server',
