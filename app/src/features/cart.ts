@@ -1,50 +1,66 @@
-import type {OrderLine, Terms} from '@pos/core';
+import type {Contact, OrderLine, Terms} from '@pos/core';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {newId} from '../utils/newId';
 
-/** The order being typed. Its ids exist from the start, so a double tap repeats one operation. */
-export interface Cart {
-  orderId: string;
-  saleId: string;
-  outletId: string | null;
+export type ContactDetails = Pick<Contact, 'name' | 'phone' | 'address'>;
+export type LineChange = Partial<Pick<OrderLine, 'qtyMilli' | 'unitPrice' | 'note'>>;
+
+/** What has been typed since the order was last saved. */
+export interface Edits {
   terms: Partial<Terms>;
-  lines: OrderLine[];
+  contact: ContactDetails | null;
+  add: OrderLine[];
+  /** By the id of a saved line. */
+  change: Record<string, LineChange>;
+  remove: string[];
 }
 
-const emptyCart = (outletId: string | null): Cart => ({
+/** The order on the till. Its ids exist from the start, so a double tap repeats one operation. */
+export interface Cart extends Edits {
+  orderId: string;
+  saleId: string;
+  /** The id of the operation that saves these edits. Every further edit renews it. */
+  editId: string;
+  outletId: string | null;
+  /** The table that the order takes when it is first saved. */
+  tableId: string | null;
+}
+
+const NO_EDITS: Edits = {terms: {}, contact: null, add: [], change: {}, remove: []};
+
+type Start = Pick<Cart, 'outletId'> & Partial<Cart>;
+
+export const newCart = (start: Start): Cart => ({
+  ...NO_EDITS,
   orderId: newId(),
   saleId: newId(),
-  outletId,
-  terms: {},
-  lines: [],
+  editId: newId(),
+  tableId: null,
+  ...start,
 });
 
 export const cartSlice = createSlice({
   name: 'cart',
-  initialState: () => emptyCart(null),
+  initialState: () => newCart({outletId: null}),
   reducers: create => ({
     cartStarted: create.preparedReducer(
-      (outletId: string) => ({payload: emptyCart(outletId)}),
-      (_state, {payload}) => payload,
+      (start: Start) => ({payload: newCart(start)}),
+      (_cart, {payload}) => payload,
     ),
-    lineAdded: create.reducer((state, {payload: line}: PayloadAction<OrderLine>) => {
-      const same = state.lines.find(
-        ({variantId, unitPrice}) => variantId === line.variantId && unitPrice === line.unitPrice,
-      );
-      if (same) same.qtyMilli += line.qtyMilli;
-      else state.lines.push(line);
-    }),
-    lineChanged: create.reducer(
-      (state, {payload}: PayloadAction<Partial<OrderLine> & {id: string}>) => {
-        state.lines = state.lines
-          .map(line => (line.id === payload.id ? {...line, ...payload} : line))
-          .filter(line => line.qtyMilli > 0);
-      },
+    /** Replaces the cart of that sale, and never the one after it. */
+    cartEnded: create.preparedReducer(
+      (saleId: string, next: Start) => ({payload: {saleId, next: newCart(next)}}),
+      (cart, {payload}) => (cart.saleId === payload.saleId ? payload.next : cart),
     ),
-    termsChosen: create.reducer((state, {payload}: PayloadAction<Partial<Terms>>) => {
-      Object.assign(state.terms, payload);
+    cartEdited: create.preparedReducer(
+      (edits: Partial<Edits>) => ({payload: {...edits, editId: newId()}}),
+      (cart, {payload}) => void Object.assign(cart, payload),
+    ),
+    /** Edits typed during the save stay. Those that it stored are harmless to lay on again. */
+    cartSaved: create.reducer((cart, {payload: editId}: PayloadAction<string>) => {
+      if (cart.editId === editId) Object.assign(cart, NO_EDITS);
     }),
   }),
 });
 
-export const {cartStarted, lineAdded, lineChanged, termsChosen} = cartSlice.actions;
+export const {cartEdited, cartEnded, cartSaved, cartStarted} = cartSlice.actions;

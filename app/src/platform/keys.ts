@@ -3,7 +3,10 @@ export interface KeyPress {
   key: string;
   /** A text field has the focus. */
   typing: boolean;
+  inDialog: boolean;
 }
+
+export const HEARS_KEYS: boolean = false;
 
 type Stop = () => void;
 
@@ -15,7 +18,7 @@ export const listenForScans =
   () =>
     undefined;
 
-/** Hears keys pressed outside dialogs. A listener that returns true has used the key up. */
+/** Hears keys before the focused control does. A listener that returns true has used the key up. */
 export const listenForKeys =
   (_onKey: (press: KeyPress) => boolean): Stop =>
   () =>

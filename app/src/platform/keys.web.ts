@@ -1,6 +1,8 @@
 import {KeyBurst} from '../utils/keyBurst';
 import type {KeyPress} from './keys';
 
+export const HEARS_KEYS = true;
+
 type Field = HTMLInputElement | HTMLTextAreaElement;
 
 const fieldOf = ({target}: KeyboardEvent): Field | null =>
@@ -55,8 +57,9 @@ export function listenForScans(onCode: (code: string) => void) {
 
 export function listenForKeys(onKey: (press: KeyPress) => boolean) {
   const hear = (event: KeyboardEvent) => {
-    if (!event.key || isChord(event) || document.querySelector('[aria-modal="true"]')) return;
-    if (onKey({key: event.key, typing: fieldOf(event) !== null})) consume(event);
+    if (!event.key || isChord(event)) return;
+    const inDialog = document.querySelector('[aria-modal="true"]') !== null;
+    if (onKey({key: event.key, typing: fieldOf(event) !== null, inDialog})) consume(event);
   };
   document.addEventListener('keydown', hear, true);
   return () => document.removeEventListener('keydown', hear, true);

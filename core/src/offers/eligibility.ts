@@ -1,7 +1,7 @@
 import type {Reader} from '../operations/books';
 import {Refusal} from '../operations/refusal';
 import type {Terms} from '../orders/terms';
-import type {Promotion} from './records';
+import type {Promotion, Voucher} from './records';
 
 export interface OfferMoment {
   outletId: string;
@@ -9,11 +9,16 @@ export interface OfferMoment {
   day: string;
 }
 
+export function promotionState({hidden, startsOn, endsOn}: Promotion, day: string) {
+  if (hidden) return 'withdrawn';
+  if (day < startsOn) return 'not_started';
+  return day > endsOn ? 'expired' : 'running';
+}
+
 /** Why a promotion does not run here and now, or null when it does. */
 export function promotionObstacle(promotion: Promotion, {outletId, day}: OfferMoment) {
-  if (promotion.hidden) return 'withdrawn';
-  if (day < promotion.startsOn) return 'not_started';
-  if (day > promotion.endsOn) return 'expired';
+  const state = promotionState(promotion, day);
+  if (state !== 'running') return state;
   const {outletIds} = promotion;
   return outletIds.length === 0 || outletIds.includes(outletId) ? null : 'other_outlet';
 }
@@ -31,6 +36,11 @@ export const offerTerms = ({id, name, kind, value, minSpend}: Promotion) => ({
   minSpend,
 });
 
+export function voucherState(voucher: Voucher, promotion: Promotion, day: string) {
+  if (voucher.usedSaleId !== null) return 'used';
+  return day > voucher.expiresOn ? 'expired' : promotionState(promotion, day);
+}
+
 /** What a code gives an order, or the `voucher_…` refusal that says why it gives nothing. */
 export function checkVoucher(
   books: Reader,
@@ -41,8 +51,7 @@ export function checkVoucher(
   const voucher = books.get('voucher', code);
   const promotion = voucher && books.get('promotion', voucher.promotionId);
   if (!voucher || !promotion) return new Refusal('voucher_unknown', {code});
-  if (voucher.usedSaleId !== null) return new Refusal('voucher_used', {code});
-  const obstacle =
-    moment.day > voucher.expiresOn ? 'expired' : promotionObstacle(promotion, moment);
+  const state = voucherState(voucher, promotion, moment.day);
+  const obstacle = state === 'running' ? promotionObstacle(promotion, moment) : state;
   return obstacle ? new Refusal(`voucher_${obstacle}`, {code}) : {...offerTerms(promotion), code};
 }

@@ -1,2 +1,3 @@
 export {ScanButton} from './ScanButton';
 export {useKeyboardScanner} from './useKeyboardScanner';
+export {ScannerInput} from './ScannerInput';

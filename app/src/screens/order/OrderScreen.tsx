@@ -1,79 +1,107 @@
-import {
-  formatRupiah,
-  isSoldAt,
-  newLine,
-  ONE_UNIT,
-  Refusal,
-  unitPrice,
-  visibleVariants,
-  type Product,
-} from '@pos/core';
-import {FlatList, View} from 'react-native';
-import {Button} from '../../components/Button';
-import {RowCard} from '../../components/Card';
-import {showFailure} from '../../components/notices';
-import {COLUMN, Screen} from '../../components/Screen';
-import {Empty} from '../../components/States';
-import {Txt} from '../../components/Txt';
-import {useDevice} from '../../context/DeviceContext';
-import {useTill} from '../../context/TillContext';
-import {lineAdded} from '../../features/cart';
-import {useAppDispatch} from '../../features/hooks';
+import {ONE_UNIT} from '@pos/core';
+import {useEffect, useState} from 'react';
+import {View} from 'react-native';
+import {ScannerInput} from '../../components/scan';
+import {Screen} from '../../components/Screen';
 import {useCart} from '../../hooks/useCart';
-import {usePriceLevels, useVisible} from '../../hooks/useCatalogue';
+import {useKeys} from '../../hooks/useKeys';
+import {useLayout} from '../../hooks/useLayout';
 import {useText} from '../../i18n/useText';
 import type {SellProps} from '../../navigations/sell/SellStack';
-import {newId} from '../../utils/newId';
-import {ReceiptSheet} from '../sales/components/ReceiptSheet';
+import {HEARS_KEYS} from '../../platform/keys';
+import {SaleDone} from '../sales/components/SaleDone';
+import {CartPane} from './components/CartPane';
+import {CartSheet} from './components/CartSheet';
+import {Catalogue} from './components/Catalogue';
+import {KeyLegend} from './components/KeyLegend';
+import {OrderDialog} from './components/OrderDialog';
+import {PayBar} from './components/PayBar';
+import type {Dialog} from './dialogs';
+import {useCartActions} from './useCartActions';
+import {useCartUpkeep} from './useCartUpkeep';
+import {useItemEntry} from './useItemEntry';
+import {useOrderFlow} from './useOrderFlow';
 
-export function OrderScreen({navigation, route}: SellProps<'Order'>) {
+export function OrderScreen(props: SellProps<'Order'>) {
+  const {navigation, route} = props;
   const t = useText();
-  const dispatch = useAppDispatch();
-  const {store} = useDevice();
-  const {outlet} = useTill();
-  const {terms, lines, priced} = useCart();
-  const [firstLevel] = usePriceLevels();
-  const products = useVisible('product').filter(product => isSoldAt(product, outlet.id));
-  const soldId = route.params?.soldId;
+  const {wide, desktop, contentWidth} = useLayout();
+  const [dialog, show] = useState<Dialog | null>(null);
+  const [reviewing, setReviewing] = useState(false);
+  useCartUpkeep();
+  const cart = useCart();
+  const actions = useCartActions();
+  const entry = useItemEntry(actions, show);
+  const flow = useOrderFlow(props, cart, entry, show);
+  const parts = {cart, actions, flow, show};
 
-  function add(product: Product) {
-    const [variant] = visibleVariants(product);
-    const price =
-      variant &&
-      unitPrice(product, variant, {
-        outletId: outlet.id,
-        levelId: terms.priceLevelId,
-        firstLevelId: firstLevel?.id ?? '',
-      });
-    if (!variant || typeof price !== 'number')
-      return showFailure(new Refusal('no_price', {name: product.name}));
-    const category = store.get('category', product.categoryId ?? '');
-    dispatch(
-      lineAdded(
-        newLine({product, variant, category}, {id: newId(), qtyMilli: ONE_UNIT, unitPrice: price}),
-      ),
-    );
+  const [shownOrderId, setShownOrderId] = useState(cart.orderId);
+  if (shownOrderId !== cart.orderId) {
+    setShownOrderId(cart.orderId);
+    setReviewing(cart.saved !== undefined);
   }
 
+  const soldId = route.params?.soldId;
+  const lastLine = cart.lines.at(-1);
+  const begun = lastLine !== undefined;
+  useEffect(() => {
+    if (soldId && begun) navigation.setParams({soldId: undefined});
+  }, [soldId, begun, navigation]);
+  const saleDone = soldId && !begun && (
+    <SaleDone saleId={soldId} onDismiss={() => navigation.setParams({soldId: undefined})} />
+  );
+
+  const shortcuts: Record<string, () => unknown> = {
+    F2: () => lastLine && show({name: 'line', lineId: lastLine.id}),
+    F3: () => show({name: 'orders'}),
+    F4: () => show({name: 'member'}),
+    F6: () => show({name: 'offers'}),
+    F7: flow.save,
+    F8: flow.payExactCash,
+    F9: flow.pay,
+    PageUp: () => lastLine && actions.step(lastLine.id, ONE_UNIT),
+    PageDown: () => lastLine && actions.step(lastLine.id, -ONE_UNIT),
+  };
+  useKeys(({key, inDialog}) => {
+    const shortcut = inDialog ? undefined : shortcuts[key];
+    shortcut?.();
+    return shortcut !== undefined;
+  });
+
+  const cartWidth = contentWidth >= 900 ? 380 : 340;
+  const covered = !wide && reviewing;
   return (
     <Screen title={t('view.Sell')}>
-      <FlatList
-        data={products}
-        contentContainerClassName={`${COLUMN} pb-28`}
-        ListEmptyComponent={<Empty icon="package-variant" message={t('products.empty')} />}
-        renderItem={({item}) => <RowCard title={item.name} onPress={() => add(item)} />}
-      />
-      <View className="absolute inset-x-4 bottom-4 flex-row items-center justify-between rounded-[28px] border border-line bg-card p-3 pl-5 shadow-lg">
-        <Txt look="figure">{formatRupiah(priced.total)}</Txt>
-        <Button
-          label={t('order.pay')}
-          className="px-8"
-          disabled={lines.length === 0}
-          onPress={() => navigation.navigate('Payment')}
-        />
+      <View className="flex-1 flex-row">
+        <View className={`flex-1 ${covered ? 'hidden' : ''}`}>
+          <Catalogue
+            width={wide ? contentWidth - cartWidth : contentWidth}
+            levelId={cart.terms.priceLevelId}
+            entry={entry}
+            show={show}
+          />
+          {desktop && HEARS_KEYS && <KeyLegend />}
+          {!wide && (
+            <View pointerEvents="box-none" className="absolute inset-x-3 bottom-3">
+              {saleDone || <PayBar {...parts} onReview={() => setReviewing(true)} />}
+            </View>
+          )}
+        </View>
+        {wide && (
+          <View className="border-l border-line bg-card" style={{width: cartWidth}}>
+            <CartPane {...parts} whileEmpty={saleDone} />
+          </View>
+        )}
+        {covered && (
+          <CartSheet onClose={() => setReviewing(false)}>
+            <CartPane {...parts} />
+          </CartSheet>
+        )}
       </View>
-      {soldId && (
-        <ReceiptSheet saleId={soldId} onClose={() => navigation.setParams({soldId: undefined})} />
+      {dialog ? (
+        <OrderDialog {...parts} entry={entry} dialog={dialog} />
+      ) : (
+        !HEARS_KEYS && <ScannerInput onCode={entry.scan} />
       )}
     </Screen>
   );
