@@ -39,7 +39,8 @@ export async function cafeWithShift(price = 20_000, ...options: Parameters<typeo
     return memberId;
   }
 
-  const flags = async () => (await cafe.allStored('flag')).map(({code, values}) => ({code, values}));
+  const flags = async () =>
+    (await cafe.allStored('flag')).map(({code, values}) => ({code, values}));
   return {...cafe, coffee, shiftId, secondTill, enrol, flags};
 }
 

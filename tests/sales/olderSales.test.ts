@@ -32,9 +32,11 @@ test('a sale older than a till keeps is listed, shown and refunded online, witho
   expect(file).toMatchObject({sale: {total: 40_000}, refunds: [{total: 20_000}]});
   expect(JSON.stringify(file)).not.toContain('backOffice');
   expect(expectedCash(mustGet(later.store, 'shift', later.shiftId))).toBe(80_000);
-  expect(await later.client.request<{entries: SaleEntry[]}>({path: '/sales', query})).toMatchObject({
-    entries: [{id: saleId, state: 'refunded', items: ['Kopi Susu']}],
-  });
+  expect(await later.client.request<{entries: SaleEntry[]}>({path: '/sales', query})).toMatchObject(
+    {
+      entries: [{id: saleId, state: 'refunded', items: ['Kopi Susu']}],
+    },
+  );
   expect(await loadShiftFile(later, shiftId)).toMatchObject({movements: [{reason: 'Parkir'}]});
 });
 

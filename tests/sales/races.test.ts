@@ -21,7 +21,9 @@ async function saleOnTwoTills() {
     const [mine, theirs] = [till, other].map(device => ({
       stock: device.stockOf(coffee),
       points: device.store.get('member', memberId)?.points,
-      drawers: [till, other].map(({shiftId}) => expectedCash(mustGet(device.store, 'shift', shiftId))),
+      drawers: [till, other].map(({shiftId}) =>
+        expectedCash(mustGet(device.store, 'shift', shiftId)),
+      ),
     }));
     expect(theirs).toEqual(mine);
     return mine;
@@ -145,7 +147,10 @@ test('scenario 4: two offline devices on one terminal make two sales with two nu
   await till.do('shift.close', {shiftId, countedCash: 100_000});
   await till.sync();
   const other = await anotherTill();
-  for (const [device, product] of [[till, coffee], [other, cake]] as const) {
+  for (const [device, product] of [
+    [till, coffee],
+    [other, cake],
+  ] as const) {
     await device.openShift();
     await device.sell([device.line(product)]);
   }

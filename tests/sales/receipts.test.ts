@@ -96,10 +96,16 @@ test('a receipt, its refund and the closing report print from one layout', async
     "
   `);
   const slip = await slipOf(till, receipt);
-  expect(onPaper(slip).lines.map(({text}) => text).join('\n').trimEnd()).toBe(slipText(slip));
+  expect(
+    onPaper(slip)
+      .lines.map(({text}) => text)
+      .join('\n')
+      .trimEnd(),
+  ).toBe(slipText(slip));
 
   const refundId = await refund(till, saleId, [units(coffees, 2)]);
-  expect(await printedText(till, {kind: 'refund', saleId, refundId, copy: true}, 'id')).toMatchInlineSnapshot(`
+  expect(await printedText(till, {kind: 'refund', saleId, refundId, copy: true}, 'id'))
+    .toMatchInlineSnapshot(`
     "
                KOPI SENJA
                  Braga
@@ -174,11 +180,17 @@ test('bills say that they are unpaid, and each part of a split prints its own sh
   await till.do('bill.split', {orderId, split: {by: 'parts', parts: 3}});
   const cash = {shiftId, tender: 'cash' as const, amount: 33_734, tendered: 50_000, bill: 0};
   await till.do('payment.take', {orderId, payment: {...cash, id: randomUUID()}});
-  expect(await bill(0)).toMatch(/\* PAID \*[^]*Total +Rp33\.734\nCash +50\.000\nChange +16\.266\n$/);
+  expect(await bill(0)).toMatch(
+    /\* PAID \*[^]*Total +Rp33\.734\nCash +50\.000\nChange +16\.266\n$/,
+  );
   expect(await bill(2)).toMatch(/UNPAID[^]*Whole order +101\.200\nTotal +Rp33\.733\n$/);
   expect(await bill()).toMatch(/Left to pay +Rp67\.466\n$/);
 
-  const kitchen = await printedText(till, {kind: 'kitchen', orderId, lines: [{...coffees, qtyMilli: 1000}]});
+  const kitchen = await printedText(till, {
+    kind: 'kitchen',
+    orderId,
+    lines: [{...coffees, qtyMilli: 1000}],
+  });
   expect(kitchen).toMatch(/-\n1 x Kopi Susu\n {2}\* Tanpa gula\n-+\n$/);
 });
 
@@ -235,7 +247,11 @@ test('no text can send the printer a command, overflow a line or cut an amount',
   fc.assert(
     fc.property(text, text, style, columns, (label, other, style, columns) => {
       const value = '-Rp1.000.000.000.000';
-      const slip: Slip = [{text: label, value, style}, {text: other, style: 'centred'}, {text: label, value: other}];
+      const slip: Slip = [
+        {text: label, value, style},
+        {text: other, style: 'centred'},
+        {text: label, value: other},
+      ];
       const {lines, drawerKicks} = onPaper(slip, columns);
       expect(drawerKicks).toBe(0);
       expect(lines.filter(line => line.text.length > columns)).toEqual([]);

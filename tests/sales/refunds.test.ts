@@ -104,7 +104,10 @@ test('a void frees its voucher and is paid out of the current shift', async () =
   await expect(voidSale(till, saleId)).rejects.toEqual(refusal('sale_voided'));
   await till.sync();
   expect((await stored('voucher', voucher.code))?.usedSaleId).toBeNull();
-  expect((await stored('sale', saleId))?.voided).toMatchObject({by: owner.id, reason: 'Salah pesan'});
+  expect((await stored('sale', saleId))?.voided).toMatchObject({
+    by: owner.id,
+    reason: 'Salah pesan',
+  });
   expect(await stored('shift', shiftId)).toMatchObject({tenders: {cash: 18_000}});
   expect(await stored('shift', nextShiftId)).toMatchObject({tenders: {cash: -18_000}});
 });
@@ -137,7 +140,9 @@ test('a refund needs the permission, a reason and a payout that fits the sale', 
 
   const cashier = await TestTill.open(server.url, await hire(server, owner));
   await expect(cashier.do('sale.refund', data)).rejects.toEqual(refusal('not_allowed'));
-  await expect(till.do('sale.refund', {...data, reason: '  '})).rejects.toEqual(refusal('malformed'));
+  await expect(till.do('sale.refund', {...data, reason: '  '})).rejects.toEqual(
+    refusal('malformed'),
+  );
   const paidOut = [{tender: 'cash' as const, amount: 25_000}];
   await expect(till.do('sale.refund', {...data, paidOut})).rejects.toEqual(refusal('sale_changed'));
 
@@ -149,7 +154,9 @@ test('a refund needs the permission, a reason and a payout that fits the sale', 
 test('cash keyed as card is corrected by a pair, in the shift that took it', async () => {
   const {till, coffee, shiftId, stored} = await cafeWithShift();
   const [line, paymentId] = [till.line(coffee), randomUUID()];
-  const saleId = await till.sell([line], {payments: [{id: paymentId, tender: 'card', amount: 20_000}]});
+  const saleId = await till.sell([line], {
+    payments: [{id: paymentId, tender: 'card', amount: 20_000}],
+  });
   await till.do('shift.close', {shiftId, countedCash: 120_000});
   const correction = {saleId, paymentId, tender: 'cash' as const};
   await till.do('sale.correctTender', correction);
