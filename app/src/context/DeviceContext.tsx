@@ -1,26 +1,17 @@
 import {outletTopic} from '@pos/core';
 import {createContext, useContext, useEffect, useState, type ReactNode} from 'react';
 import {Splash} from '../components/Splash';
+import {businessHeld} from '../features/holdings';
 import {useAppSelector} from '../features/hooks';
 import {selectTillChoice} from '../features/session';
 import {reduxStore} from '../features/store';
 import {useText} from '../i18n/useText';
 import {onConnectionChange} from '../platform/connection';
-import {deviceStorage} from '../platform/storage';
 import {activeClient} from '../services/clients';
+import {openDevice, type Device} from '../services/devices';
 import {listen} from '../services/socket';
-import {DeviceStore} from '../sync/deviceStore';
-import {SyncLoop} from '../sync/syncLoop';
-import {untilItWorks} from '../utils/untilItWorks';
 
-export type LiveListener = (event: string, payload: unknown) => void;
-
-/** One business's store and sync loop on this device. */
-export interface Device {
-  store: DeviceStore;
-  loop: SyncLoop;
-  liveListeners: Set<LiveListener>;
-}
+export type {Device, LiveListener} from '../services/devices';
 
 const DeviceContext = createContext<Device | null>(null);
 
@@ -30,29 +21,15 @@ export function useDevice(): Device {
   return device;
 }
 
-// Two stores on the same keys would overwrite each other's queue, so each is opened only once.
-const opened = new Map<string, Promise<Device>>();
-
-async function openDevice(
-  businessId: string,
-  deviceId: string,
-  onFailure: () => void,
-): Promise<Device> {
-  const store = await untilItWorks(
-    () => DeviceStore.open({storage: deviceStorage, businessId, deviceId}),
-    onFailure,
-  );
-  const loop = new SyncLoop({
-    store,
-    client: () => activeClient(reduxStore),
-    outletId() {
-      const state = reduxStore.getState();
-      return state.session.person?.businessId === businessId
-        ? (selectTillChoice(state)?.outletId ?? null)
-        : null;
-    },
-  });
-  return {store, loop, liveListeners: new Set()};
+/** Notes whose data is here, so that the device can wipe it even after everyone has signed out. */
+function useHold(businessId: string, deviceId: string) {
+  const serverUrl = useAppSelector(state => state.session.serverUrl);
+  const personId = useAppSelector(state => state.session.person?.id);
+  const outletId = useAppSelector(state => selectTillChoice(state)?.outletId);
+  useEffect(() => {
+    const [personIds, outletIds] = [[personId ?? []].flat(), [outletId ?? []].flat()];
+    reduxStore.dispatch(businessHeld({businessId, deviceId, serverUrl, personIds, outletIds}));
+  }, [businessId, deviceId, serverUrl, personId, outletId]);
 }
 
 function useStayInSync(device: Device | null) {
@@ -99,11 +76,9 @@ export function DeviceProvider({
   const [unreadable, setUnreadable] = useState(false);
 
   useEffect(() => {
-    const opening =
-      opened.get(businessId) ?? openDevice(businessId, deviceId, () => setUnreadable(true));
-    opened.set(businessId, opening);
-    void opening.then(setDevice);
+    void openDevice(businessId, deviceId, () => setUnreadable(true)).then(setDevice);
   }, [businessId, deviceId]);
+  useHold(businessId, deviceId);
   useStayInSync(device);
 
   if (device) return <DeviceContext value={device}>{children}</DeviceContext>;

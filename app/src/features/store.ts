@@ -4,9 +4,17 @@ import {deviceStorage} from '../platform/storage';
 import {api} from '../services/api';
 import {untilItWorks} from '../utils/untilItWorks';
 import {cartSlice} from './cart';
+import {
+  forgetInCart,
+  forgetPrintJobs,
+  forgetStockDrafts,
+  holdingsSlice,
+  type Forget,
+} from './holdings';
 import {preferencesSlice} from './preferences';
 import {printingSlice} from './printing';
 import {sessionSlice} from './session';
+import {stockDraftsSlice} from './stockDrafts';
 
 // redux-persist overwrites whatever it fails to read, so a read is retried until it works.
 const storage: Storage = {
@@ -16,17 +24,25 @@ const storage: Storage = {
 };
 
 /** Only small slices are kept this way. Records and the queue are in the device store. */
-function persisted<State>({name, reducer}: {name: string; reducer: Reducer<State>}) {
-  return persistReducer({key: name, storage, timeout: 0, version: 1}, reducer);
+function persisted<State>(
+  {name, reducer}: {name: string; reducer: Reducer<State>},
+  forget: Forget<State> = state => state,
+) {
+  const forgetting: Reducer<State> = (state, action) => forget(reducer(state, action), action);
+  return persistReducer({key: name, storage, timeout: 0, version: 1}, forgetting);
 }
 
+const reducer = combineSlices(api, {
+  cart: persisted(cartSlice, forgetInCart),
+  holdings: persisted(holdingsSlice),
+  preferences: persisted(preferencesSlice),
+  printing: persisted(printingSlice, forgetPrintJobs),
+  session: persisted(sessionSlice),
+  stockDrafts: persisted(stockDraftsSlice, forgetStockDrafts),
+});
+
 export const reduxStore = configureStore({
-  reducer: combineSlices(api, {
-    cart: persisted(cartSlice),
-    preferences: persisted(preferencesSlice),
-    printing: persisted(printingSlice),
-    session: persisted(sessionSlice),
-  }),
+  reducer,
   middleware: defaults => defaults({serializableCheck: false}).concat(api.middleware),
 });
 

@@ -14,12 +14,18 @@ import {
   types,
 } from '@react-native-documents/picker';
 import Share from 'react-native-share';
+import {downloadTo} from './downloadTo';
 
 export interface OutgoingFile {
   name: string;
   mimeType: string;
   content: string;
   encoding: 'utf8' | 'base64';
+}
+
+/** A file on the server that may be too large for memory. */
+export interface Download extends Pick<OutgoingFile, 'name' | 'mimeType'> {
+  url: string;
 }
 
 export interface PickedFile {
@@ -32,11 +38,20 @@ export type FileType = 'csv' | 'image';
 
 const EXPORTS = `${CachesDirectoryPath}/exports`;
 
+const handOver = (name: string, type: string) =>
+  Share.open({url: `file://${EXPORTS}/${name}`, type, failOnCancel: false});
+
 /** Hands a file to the person: by the share sheet on phones, and as a download elsewhere. */
 export async function saveFile({name, mimeType, content, encoding}: OutgoingFile): Promise<void> {
   await mkdir(EXPORTS);
   await writeFile(`${EXPORTS}/${name}`, content, encoding);
-  await Share.open({url: `file://${EXPORTS}/${name}`, type: mimeType, failOnCancel: false});
+  await handOver(name, mimeType);
+}
+
+export async function saveDownload({url, name, mimeType}: Download): Promise<void> {
+  await mkdir(EXPORTS);
+  await downloadTo(url, `${EXPORTS}/${name}`);
+  await handOver(name, mimeType);
 }
 
 /** Removes the app's own copies of the files that it handed out. */

@@ -1,12 +1,16 @@
-import type {FileType, OutgoingFile, PickedFile} from './files';
+import type {Download, FileType, OutgoingFile, PickedFile} from './files';
 
 const ACCEPT: Record<FileType, string> = {csv: '.csv,.txt,text/csv', image: 'image/*'};
+
+export async function saveDownload({url, name}: Download): Promise<void> {
+  Object.assign(document.createElement('a'), {href: url, download: name}).click();
+}
 
 export async function saveFile({name, mimeType, content, encoding}: OutgoingFile): Promise<void> {
   const data =
     encoding === 'utf8' ? content : Uint8Array.from(atob(content), byte => byte.charCodeAt(0));
   const href = URL.createObjectURL(new Blob([data], {type: mimeType}));
-  Object.assign(document.createElement('a'), {href, download: name}).click();
+  await saveDownload({url: href, name, mimeType});
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
 }
 

@@ -6,7 +6,8 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import {Clipboard} from 'react-native';
-import type {FileType, OutgoingFile, PickedFile} from './files';
+import {downloadTo} from './downloadTo';
+import type {Download, FileType, OutgoingFile, PickedFile} from './files';
 
 const EXTENSIONS: Record<FileType, `.${string}`[]> = {
   csv: ['.csv', '.txt'],
@@ -15,6 +16,9 @@ const EXTENSIONS: Record<FileType, `.${string}`[]> = {
 
 export const saveFile = ({name, content, encoding}: OutgoingFile): Promise<void> =>
   writeFile(`${DownloadDirectoryPath}\\${name}`, content, encoding);
+
+export const saveDownload = ({url, name}: Download): Promise<void> =>
+  downloadTo(url, `${DownloadDirectoryPath}\\${name}`);
 
 /** Files go straight to Downloads; the app keeps no copy. */
 export const clearSavedFiles = (): Promise<void> => Promise.resolve();

@@ -20,7 +20,7 @@ export const accountCredentials = loginSchema.pick({email: true, password: true}
 /** Of the ids that a device asked about, those that were deleted for good. */
 export interface ErasedIds {
   businessIds: string[];
-  personIds: string[];
+  people: {id: string; formerName: string}[];
 }
 
 export interface ExportLink {

@@ -41,6 +41,21 @@ export async function addToList(db: Db, entry: ListEntry): Promise<void> {
     .execute();
 }
 
+export async function findListed<Type extends 'business' | 'account'>(
+  db: Db,
+  type: Type,
+  ids: string[],
+): Promise<EntryOf<Type>[]> {
+  if (ids.length === 0) return [];
+  const keys = ids.map(id => `${type}/${id}`);
+  const rows = await db
+    .selectFrom('erasure_list')
+    .select('entry')
+    .where('id', 'in', keys)
+    .execute();
+  return rows.map(row => JSON.parse(row.entry) as EntryOf<Type>);
+}
+
 export async function listedKeys(db: Db): Promise<Set<string>> {
   const rows = await db.selectFrom('erasure_list').select('id').execute();
   return new Set(rows.map(row => row.id));

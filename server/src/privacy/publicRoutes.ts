@@ -7,6 +7,7 @@ import {ApiError, notFound} from '../http/errors';
 import {listLiveRecords, readRecord} from '../records/read';
 import type {Services} from '../services';
 import {businessOfOutlet} from '../shop/directory';
+import {findListed} from './erasureList';
 
 const MOST_WAITING_REQUESTS = 1000;
 
@@ -66,19 +67,11 @@ export function publicRoutes(api: Api, {db, bookkeeper, now}: Services): void {
       },
     },
     async ({body}): Promise<ErasedIds> => {
-      const listed = async (type: 'business' | 'account', asked: string[]) => {
-        if (asked.length === 0) return [];
-        const keys = asked.map(id => `${type}/${id}`);
-        const rows = await db
-          .selectFrom('erasure_list')
-          .select('id')
-          .where('id', 'in', keys)
-          .execute();
-        return rows.map(row => row.id.slice(type.length + 1));
-      };
+      const businesses = await findListed(db, 'business', body.businessIds);
+      const accounts = await findListed(db, 'account', body.personIds);
       return {
-        businessIds: await listed('business', body.businessIds),
-        personIds: await listed('account', body.personIds),
+        businessIds: businesses.map(entry => entry.id),
+        people: accounts.map(({id, formerName}) => ({id, formerName})),
       };
     },
   );
