@@ -8,7 +8,9 @@ export class MemoryStorage implements KeyValue {
 
   async getMany(keys: string[]) {
     await this.beforeRead?.();
-    return Object.fromEntries(keys.map(key => [key, this.values.get(key) ?? null]));
+    const found = Object.create(null) as Record<string, string | null>;
+    for (const key of keys) found[key] = this.values.get(key) ?? null;
+    return found;
   }
 
   async setMany(entries: Record<string, string>) {

@@ -132,9 +132,9 @@ export class Shelf implements RecordSource {
     for (const {kind} of changes) if (!isKind(kind)) skipped.add(kind);
     const state = {...this.state, ...position, generation, skippedKinds: [...skipped]};
     const entries: Entries = {[STATE_KEY]: JSON.stringify(state)};
-    const buckets = new Map<number, Bucket>(
-      fresh ? this.buckets.map((_, bucket) => [bucket, {}]) : [],
-    );
+    const buckets = new Map<number, Bucket>();
+    for (const [number, bucket] of fresh ? this.buckets.entries() : [])
+      if (Object.keys(bucket).length > 0) buckets.set(number, {});
     const liveChanges: [Kind, string, AnyRecord | null][] = [];
     const filedIds = new Map<string, string[]>();
 

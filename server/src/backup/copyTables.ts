@@ -50,7 +50,10 @@ export async function copyFromPostgres(postgres: Db, sqlite: Db): Promise<void> 
 export async function copyToPostgres(sqlite: Db, postgres: Db): Promise<void> {
   await replaceTables(postgres, await tablesOf(sqlite), async function* (table) {
     let page: Row[] = [];
-    for await (const row of sqlite.selectFrom(table as 'records').selectAll().stream()) {
+    for await (const row of sqlite
+      .selectFrom(table as 'records')
+      .selectAll()
+      .stream()) {
       if (page.push(row) < PAGE) continue;
       yield page;
       page = [];

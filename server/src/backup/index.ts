@@ -9,7 +9,8 @@ import {backUp, backUpEmbedded} from './backUp';
 import {dailyBackup} from './dailyBackup';
 import {finishRestore, restore} from './restore';
 
-const NEXT_STEP = 'Start the server. Each device resends its last 35 days of work when it connects.';
+const NEXT_STEP =
+  'Start the server. Each device resends its last 35 days of work when it connects.';
 
 function fileCommand(name: string, run: (file: string) => Promise<void>): Command {
   const usage = `${name} FILE`;

@@ -19,7 +19,7 @@ async function using<T>(options: ServiceOptions, use: (services: Services) => Pr
 }
 
 /** Voids the devices' cursors, which makes each resend the operations that it has kept. */
-async function markRestored({db, now}: Services): Promise<void> {
+export async function markRestored({db, now}: Services): Promise<void> {
   await db.updateTable('businesses').set({history: randomUUID(), restored_at: now()}).execute();
 }
 

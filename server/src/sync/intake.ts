@@ -42,8 +42,9 @@ interface Push {
 
 const MOST_PER_COMMIT = 2 * LIMITS.pushOperations;
 // Devices resend to a restored server in any order, so an operation may come before another
-// device's that it builds on. For this long, one made before the restore waits and is not refused.
+// device's that it builds on. For this long it waits, instead of being refused or flagged.
 const RESEND_GRACE_MS = 3 * DAY_MS;
+const REFUSALS_A_RESEND_CAN_MEND = new Set(['not_found', 'malformed', 'not_allowed']);
 const LOST_SIGN_IN_GRACE_MS = LIMITS.historyDays * DAY_MS;
 
 /** Applies pushed operations once each. Pushes of one business that overlap share a commit. */
@@ -123,7 +124,7 @@ export class Intake {
       const authorSignIn =
         signIns.get(checked.envelope.authorId) ??
         (sinceRestore < LOST_SIGN_IN_GRACE_MS ? 'lost' : 'never');
-      const mayBeEarly = sinceRestore < RESEND_GRACE_MS && checked.envelope.at <= (restoredAt ?? 0);
+      const mayBeEarly = sinceRestore < RESEND_GRACE_MS;
       const early = () => turnedDown(id, new NotYet('awaiting_resends'));
       try {
         const draft = await workspace.draft(books =>
@@ -133,7 +134,7 @@ export class Intake {
         workspace.keep(draft);
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
-        return mayBeEarly ? early() : turnedDown(id, error);
+        return mayBeEarly && REFUSALS_A_RESEND_CAN_MEND.has(error.code) ? early() : turnedDown(id, error);
       }
       applied.add(id);
       accepted.push({id, kind: checked.envelope.kind, device_id: deviceId, received_at: arrivedAt});
