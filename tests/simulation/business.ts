@@ -46,7 +46,10 @@ export function lineOf(books: Reader, item: Item, id: string, units: number, uni
   const product = mustGet(books, 'product', item.productId);
   const [variant] = product.variants;
   if (!variant) throw new Error('The product has no variant');
-  return newLine({product, variant, category: undefined}, {id, qtyMilli: units * ONE_UNIT, unitPrice});
+  return newLine(
+    {product, variant, category: undefined},
+    {id, qtyMilli: units * ONE_UNIT, unitPrice},
+  );
 }
 
 /** Two outlets, four people, three products, two tables each, a member and a guest's order. */
@@ -79,7 +82,8 @@ export async function foundSimulatedBusiness({services, clock}: SimulatedServer,
   for (const {id: outletId, terminalIds, tableIds} of [main, branch]) {
     for (const id of terminalIds)
       plan({kind: 'terminal.save', data: {id, changes: {outletId, name: 'Kasir'}}});
-    for (const id of tableIds) plan({kind: 'table.save', data: {id, changes: {label: id}}}, outletId);
+    for (const id of tableIds)
+      plan({kind: 'table.save', data: {id, changes: {label: id}}}, outletId);
   }
   for (const {productId, variantId} of [...business.items, business.counted]) {
     const changes = {name: 'Kopi', tracked: true};
@@ -90,7 +94,10 @@ export async function foundSimulatedBusiness({services, clock}: SimulatedServer,
   const offer = {name: 'Hemat', kind: 'fixed', value: VOUCHER_VALUE, needsVoucher: true} as const;
   const dates = {startsOn: '2020-01-01', endsOn: '2099-01-01'};
   plan({kind: 'promotion.save', data: {id: promotionId, changes: {...offer, ...dates}}});
-  plan({kind: 'vouchers.issue', data: {promotionId, expiresOn: dates.endsOn, codes: [...VOUCHERS]}});
+  plan({
+    kind: 'vouchers.issue',
+    data: {promotionId, expiresOn: dates.endsOn, codes: [...VOUCHERS]},
+  });
   plan({kind: 'member.enrol', data: {id: id(), name: 'Dewi', phone: PHONES[0]}});
   const operations = setUp.map(([outletId, intent]) =>
     checkOperation(
@@ -105,7 +112,12 @@ export async function foundSimulatedBusiness({services, clock}: SimulatedServer,
       outletName: 'Braga',
       timeZone: 'WIB',
       language: 'en',
-      ids: {business: business.id, outlet: main.id, terminal: main.terminalIds[0], priceLevel: levelId},
+      ids: {
+        business: business.id,
+        outlet: main.id,
+        terminal: main.terminalIds[0],
+        priceLevel: levelId,
+      },
       owner: {id: people.owner, name: 'Sari'},
       at: clock.now,
       demo: false,

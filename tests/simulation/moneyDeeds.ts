@@ -9,7 +9,15 @@ import {
   type Payment,
   type Sale,
 } from '@pos/core';
-import {lineOf, PHONES, plainTerms, POINT_VALUE, RUPIAH_PER_POINT, VOUCHER_VALUE, VOUCHERS} from './business';
+import {
+  lineOf,
+  PHONES,
+  plainTerms,
+  POINT_VALUE,
+  RUPIAH_PER_POINT,
+  VOUCHER_VALUE,
+  VOUCHERS,
+} from './business';
 import type {Item} from './business';
 import type {Deed, Deeds, Scene} from './scene';
 import {shelfOf, type TalliedSale} from './tally';
@@ -102,9 +110,16 @@ function payBack({store, shift, tally}: Scene, sale: Sale, lines: LineChoice[]) 
   const refunds = sale.refundIds.flatMap(id => store.get('refund', id) ?? []);
   const paidOut = planRefund({sale, refunds}, lines).tenders;
   return {
-    data: {saleId: sale.id, terminalId: shift.terminalId, shiftId: shift.id, reason: 'Salah', paidOut},
+    data: {
+      saleId: sale.id,
+      terminalId: shift.terminalId,
+      shiftId: shift.id,
+      reason: 'Salah',
+      paidOut,
+    },
     record() {
-      for (const {tender, amount} of paidOut) if (tender === 'cash') tally.moveCash(shift.id, -amount);
+      for (const {tender, amount} of paidOut)
+        if (tender === 'cash') tally.moveCash(shift.id, -amount);
       for (const {lineId, qtyMilli} of lines)
         tally.takeBack(`${sale.id}/${lineId}`, qtyMilli / ONE_UNIT);
     },

@@ -32,7 +32,8 @@ export const OTHER_DEEDS: Deeds<Exclude<OperationKind, keyof typeof MONEY_DEEDS>
     const lines = order?.lines.slice(0, 1).map(({id}) => ({id, qtyMilli: ONE_UNIT})) ?? [];
     return order && {data: {orderId: order.id, lines}};
   },
-  'order.advance': scene => onAnOrder(scene, {to: scene.random.pick(['accepted', 'rejected'] as const)}),
+  'order.advance': scene =>
+    onAnOrder(scene, {to: scene.random.pick(['accepted', 'rejected'] as const)}),
   'bill.split': scene => onAnOrder(scene, {split: {by: 'parts', parts: 2} as const}),
   'payment.takeOver': scene => onAnOrder(scene, {}),
   'qris.cancel': scene => onAnOrder(scene, {codeId: scene.random.id()}),
@@ -65,7 +66,9 @@ export const OTHER_DEEDS: Deeds<Exclude<OperationKind, keyof typeof MONEY_DEEDS>
     const member = aMember(scene);
     return member && rename(scene, member.id);
   },
-  'shop.save': ({outlet, random}) => ({data: {id: outlet.id, changes: {enabled: random.chance(0.5)}}}),
+  'shop.save': ({outlet, random}) => ({
+    data: {id: outlet.id, changes: {enabled: random.chance(0.5)}},
+  }),
   'erasure.request': () => ({data: {name: 'Tamu', phone: '628129999999'}}),
   'flag.resolve': ({recentSales}) => ({
     data: {flagIds: [`${recentSales[0]?.id}:voucher_reused`]},

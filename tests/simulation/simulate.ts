@@ -26,7 +26,13 @@ const DEEDS: Record<OperationKind, (scene: Scene) => Deed | undefined | false> =
 };
 const KINDS = Object.keys(DEEDS) as OperationKind[];
 const MONEY_KINDS = Object.keys(MONEY_DEEDS) as OperationKind[];
-const BUSIEST: OperationKind[] = ['sale.complete', 'sale.complete', 'order.edit', 'sale.void', 'sale.refund'];
+const BUSIEST: OperationKind[] = [
+  'sale.complete',
+  'sale.complete',
+  'order.edit',
+  'sale.void',
+  'sale.refund',
+];
 
 /** Someone at the till does one thing. It goes on paper if they were told, or could learn, that it was saved. */
 async function act(world: World, device: SimulatedDevice): Promise<OperationKind | undefined> {
@@ -51,7 +57,8 @@ async function act(world: World, device: SimulatedDevice): Promise<OperationKind
     const saved = await store
       .submit(author, nextReceiptNo => {
         at = store.now();
-        const data = 'receiptNo' in deed.data ? {...deed.data, receiptNo: nextReceiptNo()} : deed.data;
+        const data =
+          'receiptNo' in deed.data ? {...deed.data, receiptNo: nextReceiptNo()} : deed.data;
         return [{id, kind, data} as Intent];
       })
       .then(
@@ -127,7 +134,9 @@ export async function simulate(server: SimulatedServer, seed: number) {
   ] as const;
   const made = new Set<OperationKind | undefined>();
   const acts: Promise<unknown>[] = [];
-  const [backUpAt, restoreAt] = random.chance(0.15) ? [random.int(0, 12), random.int(13, TURNS - 1)] : [];
+  const [backUpAt, restoreAt] = random.chance(0.15)
+    ? [random.int(0, 12), random.int(13, TURNS - 1)]
+    : [];
   let restore = async () => {};
 
   try {
@@ -137,7 +146,10 @@ export async function simulate(server: SimulatedServer, seed: number) {
 
     for (let turn = 0; turn < TURNS; turn++) {
       if (turn === backUpAt) {
-        const [restoreServer, arrivals] = [await server.backUp(business.id), new Map(world.tally.arrivals)];
+        const [restoreServer, arrivals] = [
+          await server.backUp(business.id),
+          new Map(world.tally.arrivals),
+        ];
         world.note('backup');
         restore = async () => {
           world.note('restore');
@@ -155,7 +167,12 @@ export async function simulate(server: SimulatedServer, seed: number) {
         if (device.store) checkOwnShift(world, device.store, device.name);
         device.busy = true;
         const acting = act(world, device).finally(() => (device.busy = false));
-        acts.push(acting.then(kind => void made.add(kind), (error: unknown) => error));
+        acts.push(
+          acting.then(
+            kind => void made.add(kind),
+            (error: unknown) => error,
+          ),
+        );
       }
       for (let steps = random.int(1, 7); steps > 0; steps--) await world.step();
     }
@@ -168,8 +185,11 @@ export async function simulate(server: SimulatedServer, seed: number) {
     world.faulty = false;
     for (const device of devices) device.life.alive = false;
     await world.settle();
-    throw new Error(`Seed ${seed} failed: ${(error as Error).message}\n\n${world.story.join('\n')}`, {
-      cause: error,
-    });
+    throw new Error(
+      `Seed ${seed} failed: ${(error as Error).message}\n\n${world.story.join('\n')}`,
+      {
+        cause: error,
+      },
+    );
   }
 }

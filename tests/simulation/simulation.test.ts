@@ -55,7 +55,8 @@ describe.runIf(engine === 'sqlite')('the simulation itself', () => {
       broken: 'the wait for storage',
       file: 'app/src/sync/deviceStore.ts',
       sound: /await this\.commit\((this\.outbox\.planAdd.*)\);/,
-      unsound: 'const write = $1; write.stored(); this.commit({...write, stored() {}}).catch(() => {});',
+      unsound:
+        'const write = $1; write.stored(); this.commit({...write, stored() {}}).catch(() => {});',
     },
   ])('fails without $broken', async ({file, sound, unsound}) => {
     const source = readFileSync(fromRoot(file), 'utf8');
@@ -72,13 +73,17 @@ describe.runIf(engine === 'sqlite')('the simulation itself', () => {
       platform: 'node',
       format: 'esm',
       external: Object.keys(dependencies),
-      banner: {js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);"},
+      banner: {
+        js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",
+      },
       plugins: [
         {
           name: 'break',
           setup: bundler =>
             bundler.onLoad({filter: /\.ts$/}, ({path}) =>
-              path === fromRoot(file) ? {contents: source.replace(sound, unsound), loader: 'ts'} : null,
+              path === fromRoot(file)
+                ? {contents: source.replace(sound, unsound), loader: 'ts'}
+                : null,
             ),
         },
       ],

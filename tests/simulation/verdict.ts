@@ -12,7 +12,11 @@ const withoutZeros = (sums: Iterable<readonly [string, number]>) =>
 export function checkOwnShift({tally}: World, store: DeviceStore, name: string): void {
   for (const shift of store.list('shift')) {
     if (shift.deviceId === store.options.deviceId)
-      assert.equal(shift.saleCount, tally.salesIn(shift.id), `${name} shows the wrong number of sales`);
+      assert.equal(
+        shift.saleCount,
+        tally.salesIn(shift.id),
+        `${name} shows the wrong number of sales`,
+      );
   }
 }
 

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {useDevice} from '../context/DeviceContext';
 import {useSyncStatus} from '../hooks/useSync';
 import {useText} from '../i18n/useText';
+import {useOpenView} from '../navigations/view';
 import {Tappable} from './Tappable';
 import {Txt} from './Txt';
 
@@ -15,16 +16,21 @@ const DOTS = {
 export function SyncBadge() {
   const t = useText();
   const {loop} = useDevice();
-  const {state, pending} = useSyncStatus();
+  const openView = useOpenView();
+  const {state, pending, progress} = useSyncStatus();
+  const draining = state === 'online' && progress?.step === 'sending';
   return (
     <Tappable
       testID="sync-badge"
-      onPress={() => void loop.sync()}
+      onPress={() => {
+        void loop.sync();
+        openView('Sync');
+      }}
       className="min-h-12 justify-center">
       <View className="flex-row items-center gap-1.5 rounded-full bg-card px-3 py-1.5">
         <View className={`h-2 w-2 rounded-full ${DOTS[state]}`} />
         <Txt aria-live="polite" look="small" className="font-bold">
-          {t(`badge.${state}`, {pending})}
+          {t(draining ? 'badge.sending' : `badge.${state}`, {pending})}
         </Txt>
       </View>
     </Tappable>

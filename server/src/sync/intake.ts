@@ -134,7 +134,9 @@ export class Intake {
         workspace.keep(draft);
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
-        return mayBeEarly && REFUSALS_A_RESEND_CAN_MEND.has(error.code) ? early() : turnedDown(id, error);
+        return mayBeEarly && REFUSALS_A_RESEND_CAN_MEND.has(error.code)
+          ? early()
+          : turnedDown(id, error);
       }
       applied.add(id);
       accepted.push({id, kind: checked.envelope.kind, device_id: deviceId, received_at: arrivedAt});

@@ -1,0 +1,82 @@
+import {groupThousands} from '@pos/core';
+import {useIsFocused} from '@react-navigation/native';
+import {useMemo, useSyncExternalStore} from 'react';
+import {SectionList} from 'react-native';
+import {Button} from '../../components/Button';
+import {SectionTitle} from '../../components/Card';
+import {showFailure} from '../../components/notices';
+import {COLUMN, Screen} from '../../components/Screen';
+import {useDevice} from '../../context/DeviceContext';
+import {useText} from '../../i18n/useText';
+import {saveFile} from '../../platform/files';
+import {countsAs, type Queued} from '../../sync/outbox';
+import {QueuedCard} from './components/QueuedCard';
+import {StatusCard} from './components/StatusCard';
+
+/** One row for each thing that the badge counts: its latest operation, or one that is held up. */
+function pendingRows(queue: readonly Queued[]): Queued[] {
+  const rows = new Map<string, Queued>();
+  for (const queued of queue) {
+    if (queued.status === 'pending' && !rows.get(countsAs(queued))?.reason)
+      rows.set(countsAs(queued), queued);
+  }
+  return [...rows.values()].reverse();
+}
+
+function exportUnsent(queue: readonly Queued[], day: string) {
+  const unsent = queue.flatMap(({status, reason, envelope}) =>
+    status === 'acknowledged' ? [] : {status, reason, operation: envelope},
+  );
+  const content = JSON.stringify(unsent, null, 2);
+  const name = `unsent-${day}.json`;
+  return saveFile({name, mimeType: 'application/json', encoding: 'utf8', content}).catch(
+    showFailure,
+  );
+}
+
+function QueueList() {
+  const t = useText();
+  const {store} = useDevice();
+  const queue = useSyncExternalStore(store.subscribe, () => store.queue);
+  const sections = useMemo(() => {
+    const parked = {
+      key: 'parked',
+      data: queue.filter(queued => queued.status === 'parked'),
+    } as const;
+    const pending = {key: 'pending', data: pendingRows(queue)} as const;
+    return [parked, pending].filter(section => section.data.length > 0);
+  }, [queue]);
+  return (
+    <SectionList
+      sections={sections}
+      keyExtractor={queued => String(queued.number)}
+      stickySectionHeadersEnabled={false}
+      contentContainerClassName={COLUMN}
+      ListHeaderComponent={<StatusCard />}
+      renderSectionHeader={({section: {key, data}}) => (
+        <SectionTitle title={t(`sync.${key}`, {count: groupThousands(data.length)})}>
+          {key === sections[0]?.key && (
+            <Button
+              kind="quiet"
+              icon="download-outline"
+              label={t('sync.export')}
+              onPress={() => exportUnsent(queue, store.today())}
+            />
+          )}
+        </SectionTitle>
+      )}
+      renderItem={({item}) => <QueuedCard queued={item} />}
+    />
+  );
+}
+
+export default function SyncScreen() {
+  const t = useText();
+  // A visited screen stays mounted, and must not walk a long queue after every sale.
+  const focused = useIsFocused();
+  return (
+    <Screen back title={t('view.Sync')}>
+      {focused && <QueueList />}
+    </Screen>
+  );
+}
