@@ -35,7 +35,7 @@ const BUSIEST: OperationKind[] = [
 ];
 
 /** Someone at the till does one thing. It goes on paper if they were told, or could learn, that it was saved. */
-async function act(world: World, device: SimulatedDevice): Promise<OperationKind | undefined> {
+async function act(world: World, device: SimulatedDevice): Promise<Intent | undefined> {
   const {random, business, tally} = world;
   const {store, life} = device;
   if (!store) return undefined;
@@ -54,12 +54,13 @@ async function act(world: World, device: SimulatedDevice): Promise<OperationKind
     if (!author || !deed) continue;
 
     let at = 0;
+    let intent = {id, kind, data: deed.data} as Intent;
     const saved = await store
       .submit(author, nextReceiptNo => {
         at = store.now();
-        const data =
-          'receiptNo' in deed.data ? {...deed.data, receiptNo: nextReceiptNo()} : deed.data;
-        return [{id, kind, data} as Intent];
+        if ('receiptNo' in deed.data)
+          intent = {id, kind, data: {...deed.data, receiptNo: nextReceiptNo()}} as Intent;
+        return [intent];
       })
       .then(
         () => true,
@@ -73,7 +74,7 @@ async function act(world: World, device: SimulatedDevice): Promise<OperationKind
     world.note(`${device.name} ${kind} ${id.slice(0, 4)}`);
     deed.record?.(at);
     if (random.chance(0.4)) void life.loop?.sync();
-    return kind;
+    return intent;
   }
   return undefined;
 }
@@ -118,7 +119,7 @@ async function heal(world: World, devices: SimulatedDevice[]): Promise<void> {
   await syncAll(world, devices);
 }
 
-/** Runs one seed. Resolves with the kinds of operation that were made, and rejects with its story. */
+/** Runs one seed. Resolves with an example of each kind of operation that was made, and rejects with its story. */
 export async function simulate(server: SimulatedServer, seed: number) {
   const random = new Random(seed);
   server.clock.now = START;
@@ -132,7 +133,7 @@ export async function simulate(server: SimulatedServer, seed: number) {
       ? new SimulatedDevice(world, 'C', [people.branchCashier], branch.id)
       : new SimulatedDevice(world, 'C', [people.cashier], main.id),
   ] as const;
-  const made = new Set<OperationKind | undefined>();
+  const made = new Map<OperationKind, Intent>();
   const acts: Promise<unknown>[] = [];
   const [backUpAt, restoreAt] = random.chance(0.15)
     ? [random.int(0, 12), random.int(13, TURNS - 1)]
@@ -169,7 +170,7 @@ export async function simulate(server: SimulatedServer, seed: number) {
         const acting = act(world, device).finally(() => (device.busy = false));
         acts.push(
           acting.then(
-            kind => void made.add(kind),
+            intent => void (intent && made.set(intent.kind, intent)),
             (error: unknown) => error,
           ),
         );

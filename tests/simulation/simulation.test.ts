@@ -23,7 +23,7 @@ test('nothing is lost or doubled, whatever fails', async () => {
   const server = await openServer();
   const made = new Set();
   for (let seed = 1; seed <= (engine === 'sqlite' ? 50 : 10); seed++)
-    for (const kind of (await simulate(server, seed)).made) made.add(kind);
+    for (const kind of (await simulate(server, seed)).made.keys()) made.add(kind);
   expect([...made]).toEqual(expect.arrayContaining(['sale.complete', 'sale.void', 'stock.take']));
 });
 

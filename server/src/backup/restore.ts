@@ -11,8 +11,6 @@ import {backUp} from './backUp';
 import {copyToPostgres} from './copyTables';
 import {backupsFolder, inScratchFolder, moveIntoPlace, snapshot, withSqlite} from './files';
 
-type Options = Omit<ServiceOptions, 'embedded'>;
-
 async function using<T>(options: ServiceOptions, use: (services: Services) => Promise<T>) {
   const services = await openServices(options);
   return use(services).finally(services.close);
@@ -58,7 +56,7 @@ async function replaceEmbedded(dataDir: string, staged: string, replaced: string
  * Replaces the database with a backup from either engine and any earlier release. Returns where
  * the replaced data was put, or null if there was none.
  */
-export async function restore(options: Options, file: string): Promise<string | null> {
+export async function restore(options: ServiceOptions, file: string): Promise<string | null> {
   const {DATA_DIR, DATABASE_URL} = readSettings(options.env);
   const at = new Date((options.now ?? Date.now)());
   const folder = backupsFolder(DATA_DIR);
@@ -82,7 +80,7 @@ export async function restore(options: Options, file: string): Promise<string | 
 }
 
 /** For a database that was put back by other means, such as `pg_restore` or a disk snapshot. */
-export const finishRestore = (options: Options) =>
+export const finishRestore = (options: ServiceOptions) =>
   using(options, async services => {
     await markRestored(services);
     await eraseAgain(services);
