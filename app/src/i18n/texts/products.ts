@@ -1,6 +1,8 @@
 import type {Texts} from '../startI18n';
+import {catalogueFileTexts} from './catalogueFile';
 
 export const productTexts = {
+  ...catalogueFileTexts,
   'view.Products': ['Products', 'Produk'],
   'products.empty': ['No products yet', 'Belum ada produk'],
   'products.noMatch': ['No product matches.', 'Tidak ada produk yang cocok.'],

@@ -16,6 +16,7 @@ import {useSubmit} from '../../hooks/useSubmit';
 import {useText} from '../../i18n/useText';
 import {newId} from '../../utils/newId';
 import {CatalogueMenu} from './components/CatalogueMenu';
+import {ImportSheet} from './components/ImportSheet';
 import {ProductCard} from './components/ProductCard';
 import {ProductForm} from './components/ProductForm';
 
@@ -39,7 +40,7 @@ export default function ProductsScreen() {
   const [typed, setTyped] = useState('');
   const [pressed, setPressed] = useState<string | null>(null);
   const [form, setForm] = useState<ComponentProps<typeof ProductForm>['start']>();
-  const [menuOpen, setMenuOpen] = useState(false);
+  const [sheet, setSheet] = useState<'menu' | 'import'>();
   const [lastDeletedId, setLastDeletedId] = useState<string>();
 
   const pills = [
@@ -78,7 +79,7 @@ export default function ProductsScreen() {
           icon="dots-vertical"
           tone="white"
           label={t('common.more')}
-          onPress={() => setMenuOpen(true)}
+          onPress={() => setSheet('menu')}
         />
       }>
       <View className="gap-3 px-4 pb-1 pt-4">
@@ -118,8 +119,9 @@ export default function ProductsScreen() {
         ListEmptyComponent={
           <Empty
             icon="package-variant"
-            message={t(products.length > 0 ? 'products.noMatch' : 'products.empty')}
-          />
+            message={t(products.length > 0 ? 'products.noMatch' : 'products.empty')}>
+{products.length === 0 && <Button kind="tinted" icon="cloud-upload-outline" label={t('import.title')} onPress={() => setSheet('import')} />}
+</Empty>
         }
         renderItem={({item}) => (
           <ProductCard
@@ -133,7 +135,8 @@ export default function ProductsScreen() {
       />
       <Fab label={t('products.add')} onPress={() => setForm({categoryId})} />
       {form && <ProductForm start={form} onDelete={remove} onClose={() => setForm(undefined)} />}
-      {menuOpen && <CatalogueMenu onClose={() => setMenuOpen(false)} />}
+      {sheet === 'menu' && <CatalogueMenu onImport={() => setSheet('import')} onClose={() => setSheet(undefined)} />}
+{sheet === 'import' && <ImportSheet onClose={() => setSheet(undefined)} />}
     </Screen>
   );
 }
