@@ -60,3 +60,10 @@ export async function addPriceLevel(page: Page, name: string): Promise<void> {
   await expect(button(sheet(page), `Rename ${name}`)).toBeVisible();
   await button(sheet(page), 'Close').click();
 }
+
+/** Chooses a file in the open import sheet. */
+export async function chooseCatalogueFile(page: Page, name: string, csv: string): Promise<void> {
+  const chooser = page.waitForEvent('filechooser');
+  await button(sheet(page), /^Choose a CSV file$|\.csv$/).click();
+  await (await chooser).setFiles({name, mimeType: 'text/csv', buffer: Buffer.from(csv)});
+}

@@ -1,4 +1,11 @@
-import {MINUTE_MS, type CatalogueFormat, type ImportPreview, type ImportProgress, type ImportRequest, type Language} from '@pos/core';
+import {
+  MINUTE_MS,
+  type CatalogueFormat,
+  type ImportPreview,
+  type ImportProgress,
+  type ImportRequest,
+  type Language,
+} from '@pos/core';
 import {api} from './api';
 
 // A file of 30 MB takes minutes on a phone's connection.

@@ -7,7 +7,10 @@ import {StockScreen} from '../../screens/stock/StockScreen';
 import {STACK_OPTIONS} from '../view';
 import type {StockScreens} from './views';
 
-export type StockProps<Name extends keyof StockScreens> = NativeStackScreenProps<StockScreens, Name>;
+export type StockProps<Name extends keyof StockScreens> = NativeStackScreenProps<
+  StockScreens,
+  Name
+>;
 
 const Stack = createNativeStackNavigator<StockScreens>();
 

@@ -120,8 +120,15 @@ export default function ProductsScreen() {
           <Empty
             icon="package-variant"
             message={t(products.length > 0 ? 'products.noMatch' : 'products.empty')}>
-{products.length === 0 && <Button kind="tinted" icon="cloud-upload-outline" label={t('import.title')} onPress={() => setSheet('import')} />}
-</Empty>
+            {products.length === 0 && (
+              <Button
+                kind="tinted"
+                icon="cloud-upload-outline"
+                label={t('import.title')}
+                onPress={() => setSheet('import')}
+              />
+            )}
+          </Empty>
         }
         renderItem={({item}) => (
           <ProductCard
@@ -135,8 +142,10 @@ export default function ProductsScreen() {
       />
       <Fab label={t('products.add')} onPress={() => setForm({categoryId})} />
       {form && <ProductForm start={form} onDelete={remove} onClose={() => setForm(undefined)} />}
-      {sheet === 'menu' && <CatalogueMenu onImport={() => setSheet('import')} onClose={() => setSheet(undefined)} />}
-{sheet === 'import' && <ImportSheet onClose={() => setSheet(undefined)} />}
+      {sheet === 'menu' && (
+        <CatalogueMenu onImport={() => setSheet('import')} onClose={() => setSheet(undefined)} />
+      )}
+      {sheet === 'import' && <ImportSheet onClose={() => setSheet(undefined)} />}
     </Screen>
   );
 }

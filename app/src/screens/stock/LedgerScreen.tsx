@@ -33,7 +33,8 @@ export function LedgerScreen({route: {params}}: StockProps<'Ledger'>) {
   const pages = ledger.currentData?.pages;
   const entries = pages?.flatMap(page => page.entries) ?? [];
   const unitCost = pages?.[0]?.unitCost ?? null;
-  const onHand = outletId === here.id ? (level?.qtyMilli ?? 0) : pages && (entries[0]?.balanceMilli ?? 0);
+  const onHand =
+    outletId === here.id ? (level?.qtyMilli ?? 0) : pages && (entries[0]?.balanceMilli ?? 0);
 
   return (
     <Screen title={t('stock.ledger')} back>
@@ -61,7 +62,10 @@ export function LedgerScreen({route: {params}}: StockProps<'Ledger'>) {
               />
             )}
             {unitCost !== null && onHand !== undefined && onHand > 0 && (
-              <FigureRow label={t('stock.value')} value={formatRupiah(timesQuantity(unitCost, onHand))} />
+              <FigureRow
+                label={t('stock.value')}
+                value={formatRupiah(timesQuantity(unitCost, onHand))}
+              />
             )}
           </Card>
         }

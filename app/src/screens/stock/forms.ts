@@ -78,7 +78,10 @@ export function intentOf(
       return {id, kind: 'stock.transfer', data: {toOutletId, note, lines}};
     }
     case 'adjust': {
-      const lines = linesWith(one => ({qtyMilli: stockAfter(kind, one, 0), reason: one.line.reason}));
+      const lines = linesWith(one => ({
+        qtyMilli: stockAfter(kind, one, 0),
+        reason: one.line.reason,
+      }));
       return {id, kind: 'stock.adjust', data: {lines}};
     }
   }

@@ -1,11 +1,22 @@
-import {formatQuantity, ONE_UNIT, parseQuantity, STOCK_FORM_LINES, type CatalogueItem} from '@pos/core';
+import {
+  formatQuantity,
+  ONE_UNIT,
+  parseQuantity,
+  STOCK_FORM_LINES,
+  type CatalogueItem,
+} from '@pos/core';
 import {useState} from 'react';
 import {useStore} from 'react-redux';
 import {showWarning} from '../../components/notices';
 import {useDevice} from '../../context/DeviceContext';
 import {useTill} from '../../context/TillContext';
 import {useAppSelector} from '../../features/hooks';
-import {stockDraftChanged, stockDraftEnded, type DraftLine, type StockDraft} from '../../features/stockDrafts';
+import {
+  stockDraftChanged,
+  stockDraftEnded,
+  type DraftLine,
+  type StockDraft,
+} from '../../features/stockDrafts';
 import type {AppState} from '../../features/store';
 import {translate} from '../../i18n/useText';
 import {newId} from '../../utils/newId';

@@ -21,7 +21,7 @@ export function readText(text: string, longest: number = field.LIMITS.name) {
 }
 
 export const readCode = (text: string) =>
-  /^\d([.,]\d+)?E\+\d+$/i.test(text) ? new Unreadable('rounded_code') : readText(text, 64);
+  /^\d([.,]\d+)?E\+\d\d$/i.test(text) ? new Unreadable('rounded_code') : readText(text, 64);
 
 export const isId = (text: string) => field.id.safeParse(text.toLowerCase()).success;
 export const readId = (text: string) =>

@@ -1,6 +1,7 @@
 import {blankVariant, MOST_VARIANTS, type ProductEdit} from '../edits';
 import {visibleVariants} from '../prices';
 import type {Product} from '../records';
+import {cellText} from './cells';
 import type {Layout} from './layout';
 import {problemAt, type Listing} from './listings';
 import {matchVariants, withoutLeadingZeros} from './matching';
@@ -13,6 +14,10 @@ interface Context {
   layout: Layout;
   newId(): string;
 }
+
+/** A name's own leading apostrophe looks like a spreadsheet's, and is lost in reading. */
+const nameAfter = (held: string, given: string | undefined) =>
+  given === undefined || cellText(held) === given ? held : given;
 
 /** A code that only lost its leading zeros in a spreadsheet was not changed on purpose. */
 const codeAfter = (held: string | null, given: string | undefined) =>
@@ -59,7 +64,7 @@ export function listingEdit(
   const edit = {
     id: before.id,
     changes: {
-      name: cells.name ?? before.name,
+      name: nameAfter(before.name, cells.name),
       sku: codeAfter(before.sku, cells.sku),
       barcode: codeAfter(before.barcode, cells.barcode),
       tracked:
@@ -70,7 +75,7 @@ export function listingEdit(
     },
     variants: paired.map(({row, variant}, position) => ({
       id: variant.id,
-      name: row.variant ?? variant.name,
+      name: nameAfter(variant.name, row.variant),
       priceDelta: priced.deltas[position] ?? variant.priceDelta,
       sku: codeAfter(variant.sku, row.variantSku),
       barcode: codeAfter(variant.barcode, row.variantBarcode),

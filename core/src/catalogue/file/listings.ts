@@ -72,15 +72,17 @@ function rowReader({format, delimiter, headings, columns, rows}: Table) {
   const namesVariantCodes = has('variantSku') || has('variantBarcode');
   const stockColumns = columns.filter(({field}) => field === 'stock');
   const weight = columns.find(({field}) => field === 'soldByWeight');
+  const variantId = columns.find(({field}) => field === 'variantId');
   const excelMark = delimiter === ';' ? ',' : '.';
   const hasCommas = rows.some(({cells}) =>
     stockColumns.some(({index}) => cells[index]?.includes(',')),
   );
 
-  /** Loyverse writes every quantity with three decimals. Elsewhere only weights have so many. */
+  /** Loyverse writes every quantity with three decimals. Elsewhere only weights and our own exports have so many. */
   function decimalMark(cells: string[]) {
     if (format === 'loyverse') return hasCommas ? (delimiter === ';' ? ',' : null) : '.';
-    return weight && readFlag(cellText(cells[weight.index])) === true ? excelMark : null;
+    const weighed = weight && readFlag(cellText(cells[weight.index])) === true;
+    return weighed || (variantId && cells[variantId.index]) ? excelMark : null;
   }
 
   function readCell({field}: Column, text: string, cells: string[]) {

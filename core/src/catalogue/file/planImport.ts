@@ -64,6 +64,7 @@ export function* planImport(
   const counts = {
     added: 0,
     changed: 0,
+    renamed: 0,
     unchanged: 0,
     skipped: 0,
     unpriced: 0,
@@ -105,6 +106,7 @@ export function* planImport(
 
     steps.push({productId: before.id, edit, figures});
     counts[known ? 'changed' : 'added']++;
+    if (known && !sameName(known.name, after.name)) counts.renamed++;
     counts.stockSet += figures.length;
     if (!known && Object.keys(after.prices).length === 0) counts.unpriced++;
     if (sample.length < SAMPLE_SIZE) {

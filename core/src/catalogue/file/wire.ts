@@ -52,6 +52,8 @@ export interface ImportPreview {
   format: CatalogueFormat;
   added: number;
   changed: number;
+  /** Changed products that get another name, which may mean that the file reuses a SKU. */
+  renamed: number;
   unchanged: number;
   skipped: number;
   /** New products that could not be sold yet. */

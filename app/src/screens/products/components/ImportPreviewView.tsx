@@ -83,7 +83,9 @@ export function ImportPreviewView({preview, replaceStock, onChange}: Props) {
 
   return (
     <>
-      {preview.added + preview.changed === 0 && <Banner accent="brand" message={t('import.nothing')} />}
+      {preview.added + preview.changed === 0 && (
+        <Banner accent="brand" message={t('import.nothing')} />
+      )}
       <Card>
         {COUNTS.filter(count => count === 'added' || preview[count] > 0).map(count => (
           <FigureRow
@@ -94,23 +96,45 @@ export function ImportPreviewView({preview, replaceStock, onChange}: Props) {
           />
         ))}
       </Card>
-      {unpriced > 0 && <Banner accent="warning" message={t('import.unpriced', {count: groupThousands(unpriced)})} />}
+      {unpriced > 0 && (
+        <Banner
+          accent="warning"
+          message={t('import.unpriced', {count: groupThousands(unpriced)})}
+        />
+      )}
+      {preview.renamed > 0 && (
+        <Banner
+          accent="warning"
+          message={t('import.renamed', {count: groupThousands(preview.renamed)})}
+        />
+      )}
       {newLevels.length > 0 && (
         <Banner accent="brand" message={t('import.newLevels', {names: newLevels.join(', ')})} />
       )}
-      {stores.some(store => !store.outletId) && <Banner accent="warning" message={t('import.storeLeftOut')} />}
+      {stores.some(store => !store.outletId) && (
+        <Banner accent="warning" message={t('import.storeLeftOut')} />
+      )}
       {stores.map(({name, outletId}) => {
         const label = t('import.store', {name});
         return (
           <Labelled key={name} label={label}>
-            <SelectBox<string | null> label={label} options={destinations} value={outletId} onChange={id => send(name, id)} />
+            <SelectBox<string | null>
+              label={label}
+              options={destinations}
+              value={outletId}
+              onChange={id => send(name, id)}
+            />
           </Labelled>
         );
       })}
       {(stockKept > 0 || replaceStock) && (
         <Toggle
           label={t('import.replaceStock')}
-          hint={replaceStock ? t('import.replacing') : t('import.keeping', {count: groupThousands(stockKept)})}
+          hint={
+            replaceStock
+              ? t('import.replacing')
+              : t('import.keeping', {count: groupThousands(stockKept)})
+          }
           value={replaceStock}
           onChange={value => onChange({replaceStock: value})}
         />
@@ -126,7 +150,10 @@ export function ImportPreviewView({preview, replaceStock, onChange}: Props) {
             ...(variants > 1 ? [t('products.variantCount', {count: variants})] : []),
           ].join(' · ')}>
           <View>
-            <Badge accent={isNew ? 'success' : 'brand'} label={t(isNew ? 'import.new' : 'import.changed')} />
+            <Badge
+              accent={isNew ? 'success' : 'brand'}
+              label={t(isNew ? 'import.new' : 'import.changed')}
+            />
           </View>
         </RowCard>
       ))}

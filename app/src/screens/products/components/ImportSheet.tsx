@@ -52,7 +52,10 @@ export function ImportSheet({onClose}: {onClose: () => void}) {
         {...sheet}
         subtitle={chosen.name}
         footer={<Button className="flex-1" label={t('common.done')} onPress={onClose} />}>
-        <ImportProgressView importId={chosen.id} onRetry={() => show(chosen.name, chosen.request)} />
+        <ImportProgressView
+          importId={chosen.id}
+          onRetry={() => show(chosen.name, chosen.request)}
+        />
       </Sheet>
     );
   }
@@ -93,7 +96,11 @@ export function ImportSheet({onClose}: {onClose: () => void}) {
       {chosen && failure && (
         <Banner message={explain(failure)}>
           {failure.code === 'offline' && preview.error && (
-            <Button kind="quiet" label={t('common.retry')} onPress={() => show(chosen.name, chosen.request)} />
+            <Button
+              kind="quiet"
+              label={t('common.retry')}
+              onPress={() => show(chosen.name, chosen.request)}
+            />
           )}
         </Banner>
       )}

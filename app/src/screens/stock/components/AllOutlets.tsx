@@ -1,4 +1,11 @@
-import {formatQuantity, LEVELS_PER_REQUEST, stockId, stockState, type CatalogueItem, type OutletLevels} from '@pos/core';
+import {
+  formatQuantity,
+  LEVELS_PER_REQUEST,
+  stockId,
+  stockState,
+  type CatalogueItem,
+  type OutletLevels,
+} from '@pos/core';
 import {useState} from 'react';
 import {FlatList, View} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -20,7 +27,9 @@ interface Props {
 }
 
 function Cards({items, onOpen, outlets, levels}: Props & OutletLevels) {
-  const held = new Map(levels.map(level => [stockId(level.outletId, level.variantId), level.qtyMilli]));
+  const held = new Map(
+    levels.map(level => [stockId(level.outletId, level.variantId), level.qtyMilli]),
+  );
   return (
     <View className="gap-3">
       {items.map(item => (
@@ -30,7 +39,10 @@ function Cards({items, onOpen, outlets, levels}: Props & OutletLevels) {
             {outlets.map(({id, name}) => {
               const qtyMilli = held.get(stockId(id, item.variant.id)) ?? 0;
               return (
-                <Tappable key={id} onPress={() => onOpen(item, id)} className="min-w-24 flex-1 justify-between rounded-xl bg-page px-3 py-2">
+                <Tappable
+                  key={id}
+                  onPress={() => onOpen(item, id)}
+                  className="min-w-24 flex-1 justify-between rounded-xl bg-page px-3 py-2">
                   <Txt look="small" tone="muted" numberOfLines={2}>
                     {name}
                   </Txt>
@@ -59,13 +71,21 @@ export function AllOutlets({items, onOpen}: Props) {
   const [pageCount, setPageCount] = useState(1);
   return (
     <FlatList
-      data={Array.from({length: pageCount}, (_, page) => page * LEVELS_PER_REQUEST).filter(start => start < items.length)}
+      data={Array.from({length: pageCount}, (_, page) => page * LEVELS_PER_REQUEST).filter(
+        start => start < items.length,
+      )}
       keyExtractor={String}
       contentContainerClassName={COLUMN}
-      renderItem={({item: start}) => <Page items={items.slice(start, start + LEVELS_PER_REQUEST)} onOpen={onOpen} />}
+      renderItem={({item: start}) => (
+        <Page items={items.slice(start, start + LEVELS_PER_REQUEST)} onOpen={onOpen} />
+      )}
       ListFooterComponent={
         pageCount * LEVELS_PER_REQUEST < items.length ? (
-          <Button kind="tinted" label={t('stock.showMore')} onPress={() => setPageCount(pageCount + 1)} />
+          <Button
+            kind="tinted"
+            label={t('stock.showMore')}
+            onPress={() => setPageCount(pageCount + 1)}
+          />
         ) : null
       }
     />

@@ -23,7 +23,13 @@ export const MOVEMENT_ICONS: Record<MovementType, IconName> = {
   void: 'undo',
 };
 
-export function LedgerEntry({entry, timeZone}: {entry: LedgerPage['entries'][number]; timeZone: TimeZone}) {
+export function LedgerEntry({
+  entry,
+  timeZone,
+}: {
+  entry: LedgerPage['entries'][number];
+  timeZone: TimeZone;
+}) {
   const t = useText();
   const language = useLanguage();
   const author = useRecord('staff', entry.by);
@@ -33,7 +39,9 @@ export function LedgerEntry({entry, timeZone}: {entry: LedgerPage['entries'][num
     other && t(type === 'transfer_out' ? 'stock.to' : 'stock.from', {outlet: other.name}),
     countedMilli !== undefined && t('stock.counted', {quantity: formatQuantity(countedMilli)}),
     entry.imported && t('stock.imported'),
-    (type === 'purchase' || type === 'transfer_in') && unitCost !== null && t('stock.each', {cost: formatRupiah(unitCost)}),
+    (type === 'purchase' || type === 'transfer_in') &&
+      unitCost !== null &&
+      t('stock.each', {cost: formatRupiah(unitCost)}),
     entry.reason,
   ];
   const lines = [details, [formatDateTime(entry.at, timeZone, language), author?.name]];

@@ -23,11 +23,16 @@ export function LevelRow({item, qtyMilli, onPress}: Props) {
   const t = useText();
   const state = stockState(qtyMilli);
   const {stripe, tone} = STATE_LOOKS[state];
-  const details = [state !== 'ok' && t(`stock.state.${state}`), item.variant.sku ?? item.product.sku]
+  const details = [
+    state !== 'ok' && t(`stock.state.${state}`),
+    item.variant.sku ?? item.product.sku,
+  ]
     .filter(Boolean)
     .join(' · ');
   return (
-    <Tappable onPress={onPress} className={`${CARD} min-h-16 flex-row items-center gap-3 px-4 py-3`}>
+    <Tappable
+      onPress={onPress}
+      className={`${CARD} min-h-16 flex-row items-center gap-3 px-4 py-3`}>
       <View className={`h-6 w-1 rounded-sm ${stripe}`} />
       <View className="flex-1">
         <Txt look="strong">{titleOf(item)}</Txt>

@@ -59,7 +59,12 @@ export function Levels({products, onOpen}: Props) {
           showsHorizontalScrollIndicator={false}
           contentContainerClassName="gap-2">
           {hasOthers && (
-            <Chip role="checkbox" label={t('stock.allOutlets')} selected={everywhere} onPress={() => setEverywhere(!everywhere)} />
+            <Chip
+              role="checkbox"
+              label={t('stock.allOutlets')}
+              selected={everywhere}
+              onPress={() => setEverywhere(!everywhere)}
+            />
           )}
           {FILTERS.filter(name => name === filter || groups[name].length > 0).map(name => (
             <Chip
@@ -82,9 +87,15 @@ export function Levels({products, onOpen}: Props) {
           keyExtractor={({variant}) => variant.id}
           keyboardShouldPersistTaps="handled"
           contentContainerClassName={COLUMN}
-          ListHeaderComponent={groups.negative.length > 0 ? <Banner message={t('stock.negativeWarning')} /> : null}
+          ListHeaderComponent={
+            groups.negative.length > 0 ? <Banner message={t('stock.negativeWarning')} /> : null
+          }
           renderItem={({item}) => (
-            <LevelRow item={item} qtyMilli={onHand(item.variant.id)} onPress={() => open(item, outlet.id)} />
+            <LevelRow
+              item={item}
+              qtyMilli={onHand(item.variant.id)}
+              onPress={() => open(item, outlet.id)}
+            />
           )}
         />
       )}

@@ -22,11 +22,22 @@ interface Props {
   onRemove: () => void;
 }
 
-export function LineCard({kind, read, cost, onHand, showErrors, autoFocus, onChange, onCost, onRemove}: Props) {
+export function LineCard({
+  kind,
+  read,
+  cost,
+  onHand,
+  showErrors,
+  autoFocus,
+  onChange,
+  onCost,
+  onRemove,
+}: Props) {
   const t = useText();
   const name = useTitle(read);
   const {line, errors} = read;
-  const errorOf = (part: keyof typeof errors) => (showErrors && errors[part] ? t(errors[part]) : undefined);
+  const errorOf = (part: keyof typeof errors) =>
+    showErrors && errors[part] ? t(errors[part]) : undefined;
   const after = errors.quantity ? null : stockAfter(kind, read, onHand);
   const quantity = formatQuantity(onHand);
   return (
@@ -35,7 +46,9 @@ export function LineCard({kind, read, cost, onHand, showErrors, autoFocus, onCha
         <View className="flex-1">
           <Txt look="strong">{name}</Txt>
           <Txt look="small" tone="muted">
-            {after === null ? t('stock.now', {quantity}) : t('stock.after', {quantity, after: formatQuantity(after)})}
+            {after === null
+              ? t('stock.now', {quantity})
+              : t('stock.after', {quantity, after: formatQuantity(after)})}
           </Txt>
           {after !== null && after < Math.min(0, onHand) && (
             <Txt look="small" tone="warningInk">
@@ -43,7 +56,12 @@ export function LineCard({kind, read, cost, onHand, showErrors, autoFocus, onCha
             </Txt>
           )}
         </View>
-        <IconButton icon="close" tone="muted" label={t('stock.removeLine', {name})} onPress={onRemove} />
+        <IconButton
+          icon="close"
+          tone="muted"
+          label={t('stock.removeLine', {name})}
+          onPress={onRemove}
+        />
       </View>
       {kind === 'adjust' && (
         <Segmented

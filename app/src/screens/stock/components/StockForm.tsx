@@ -1,4 +1,12 @@
-import {findByCode, formatRupiah, LIMITS, sum, timesQuantity, type CatalogueItem, type Product} from '@pos/core';
+import {
+  findByCode,
+  formatRupiah,
+  LIMITS,
+  sum,
+  timesQuantity,
+  type CatalogueItem,
+  type Product,
+} from '@pos/core';
 import {useMemo, useState} from 'react';
 import {FlatList, View} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -44,10 +52,15 @@ export function StockForm({kind, products, costs, onCosts, onSaved}: Props) {
   const [tried, setTried] = useState(false);
   const [discarding, setDiscarding] = useState(false);
 
-  const found = useMemo(() => (typed.trim() ? findItems(products, typed) : null), [products, typed]);
+  const found = useMemo(
+    () => (typed.trim() ? findItems(products, typed) : null),
+    [products, typed],
+  );
   const lines = draft.lines.map(line => readLine(kind, line, costs));
-  const destination = others.length === 1 ? others[0] : others.find(({id}) => id === draft.toOutletId);
-  const nameOf = ({productId, variantId}: ReadLine) => titleIn(store.get('product', productId), variantId);
+  const destination =
+    others.length === 1 ? others[0] : others.find(({id}) => id === draft.toOutletId);
+  const nameOf = ({productId, variantId}: ReadLine) =>
+    titleIn(store.get('product', productId), variantId);
 
   function take(item: CatalogueItem, scanned: boolean) {
     add(item, scanned);
@@ -86,7 +99,8 @@ export function StockForm({kind, products, costs, onCosts, onSaved}: Props) {
   }
 
   const icon = MOVEMENT_ICONS[kind === 'transfer' ? 'transfer_out' : kind];
-  if (kind === 'transfer' && others.length === 0) return <Empty icon={icon} message={t('stock.noOtherOutlet')} />;
+  if (kind === 'transfer' && others.length === 0)
+    return <Empty icon={icon} message={t('stock.noOtherOutlet')} />;
 
   const [latest] = lines;
   const tally = (
@@ -114,7 +128,13 @@ export function StockForm({kind, products, costs, onCosts, onSaved}: Props) {
           keyboardShouldPersistTaps="handled"
           contentContainerClassName={COLUMN}
           ListEmptyComponent={<Empty icon="magnify" message={t('stock.noTrackedMatch')} />}
-          renderItem={({item}) => <LevelRow item={item} qtyMilli={onHand(item.variant.id)} onPress={() => take(item, false)} />}
+          renderItem={({item}) => (
+            <LevelRow
+              item={item}
+              qtyMilli={onHand(item.variant.id)}
+              onPress={() => take(item, false)}
+            />
+          )}
         />
       ) : (
         <FlatList
@@ -126,7 +146,9 @@ export function StockForm({kind, products, costs, onCosts, onSaved}: Props) {
           contentContainerClassName={COLUMN}
           ListHeaderComponent={
             kind === 'transfer' ? (
-              <Labelled label={t('stock.toOutlet')} error={tried && !destination ? t('invalid.required') : undefined}>
+              <Labelled
+                label={t('stock.toOutlet')}
+                error={tried && !destination ? t('invalid.required') : undefined}>
                 <SelectBox<string | null>
                   label={t('stock.toOutlet')}
                   options={[
@@ -155,7 +177,12 @@ export function StockForm({kind, products, costs, onCosts, onSaved}: Props) {
           )}
           ListFooterComponent={
             latest && kind !== 'adjust' ? (
-              <Input label={t('stock.note')} maxLength={LIMITS.note} value={draft.note} onChangeText={note => change(() => ({note}))} />
+              <Input
+                label={t('stock.note')}
+                maxLength={LIMITS.note}
+                value={draft.note}
+                onChangeText={note => change(() => ({note}))}
+              />
             ) : null
           }
         />
@@ -165,11 +192,20 @@ export function StockForm({kind, products, costs, onCosts, onSaved}: Props) {
           {kind === 'purchase' && (
             <FigureRow
               label={t('money.total')}
-              value={formatRupiah(sum(lines, line => (isFaulty(line) ? 0 : timesQuantity(line.unitCost ?? 0, line.qtyMilli))))}
+              value={formatRupiah(
+                sum(lines, line =>
+                  isFaulty(line) ? 0 : timesQuantity(line.unitCost ?? 0, line.qtyMilli),
+                ),
+              )}
             />
           )}
           <View className="flex-row gap-3">
-            <Button kind="outline" className="flex-1" label={t('common.discard')} onPress={() => setDiscarding(true)} />
+            <Button
+              kind="outline"
+              className="flex-1"
+              label={t('common.discard')}
+              onPress={() => setDiscarding(true)}
+            />
             <Button className="flex-[2]" label={t(`stock.${kind}.save`)} onPress={save} />
           </View>
         </View>
