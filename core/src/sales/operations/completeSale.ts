@@ -52,19 +52,15 @@ function freeze(op: Completion): Sale {
   const lines = sold.lines.flatMap((line, index): SaleLine[] => {
     const shares = priced.lines[index];
     if (!shares) return [];
-    return [
-      {
-        ...line,
-        ...shares,
-        commission: commissionOn(line.commissionRule, shares.amount, line.qtyMilli),
-      },
-    ];
+    const commission = commissionOn(line.commissionRule, shares.amount, line.qtyMilli);
+    return [{commission, ...line, ...shares}];
   });
+  // V8 is many times slower at adding keys to a literal that begins with a spread.
   return {
+    id: op.id,
     ...sold,
     ...priced,
     lines,
-    id: op.id,
     outletId: op.outletId,
     cashierId: op.authorId,
     at: op.at,
@@ -91,7 +87,7 @@ function takeStock(books: Books, {id: refId, outletId, at, day, cashierId, lines
         reason: '',
         unitCost,
       };
-      postMovement(books, {...item, ...movement, type: 'sale', qtyMilli: -qtyMilli});
+      postMovement(books, {type: 'sale', qtyMilli: -qtyMilli, ...item, ...movement});
     }
     return unitCost === null ? null : timesQuantity(unitCost, qtyMilli);
   });
@@ -148,6 +144,6 @@ export const completeSale = defineOperation({
     const linesWereOpen = closeSoldLines(books, op, sale);
     settlePoints(books, op, sale);
     const costs = takeStock(books, sale);
-    books.put('sale', {...sale, conflict: !voucherWasFree || !linesWereOpen, backOffice: {costs}});
+    books.put('sale', {backOffice: {costs}, ...sale, conflict: !voucherWasFree || !linesWereOpen});
   },
 });
