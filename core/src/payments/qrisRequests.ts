@@ -37,6 +37,6 @@ export interface AcquirerChoice {
   id: string;
   name: string;
   needsSecret: boolean;
-  /** The path on this server that the acquirer should notify; null if it never does. */
-  notifyPath: string | null;
+  /** Where the acquirer should send its notifications; null if it never does. */
+  notifyUrl: string | null;
 }

@@ -1,5 +1,6 @@
 import {QRIS_ACCOUNT_ID, qrisCredentialsSchema, Refusal} from '@pos/core';
 import type {AcquirerChoice, QrisAccount} from '@pos/core';
+import type {FastifyRequest} from 'fastify';
 import {staffCaller} from '../accounts/guard';
 import type {Api} from '../http/api';
 import type {Transaction} from '../records/bookkeeper';
@@ -22,13 +23,15 @@ async function dropAccount({db, businessId, workspace}: Transaction, nextAcquire
 export function accountRoutes(api: Api, services: Services) {
   const gateway = gatewayOf(services);
   const config = {access: ['manage']} as const;
+  const publicUrl = ({protocol, host}: FastifyRequest) =>
+    services.settings.PUBLIC_URL?.replace(/\/$/, '') ?? `${protocol}://${host}`;
 
-  api.get('/payments/acquirers', {config}, async (): Promise<{acquirers: AcquirerChoice[]}> => ({
+  api.get('/payments/acquirers', {config}, async (request): Promise<{acquirers: AcquirerChoice[]}> => ({
     acquirers: gateway.acquirers.map(acquirer => ({
       id: acquirer.id,
       name: acquirer.name,
       needsSecret: needsSecret(acquirer),
-      notifyPath: acquirer.notify ? notifyPathOf(acquirer) : null,
+      notifyUrl: acquirer.notify ? publicUrl(request) + notifyPathOf(acquirer) : null,
     })),
   }));
 
