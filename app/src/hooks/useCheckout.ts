@@ -2,7 +2,6 @@ import {
   billsOf,
   cashDue,
   cashPayments,
-  derivedId,
   dueOn,
   LOYALTY_ID,
   paidSoFar,
@@ -109,16 +108,18 @@ export function useCheckout(cart: CartOrder) {
       showFailure(new Refusal('no_open_shift'));
       return null;
     }
-    const payments = tendered.map(part => ({
+    const payments = tendered.map((part, index) => ({
       ...part,
-      id: derivedId(formId, part.tender === 'rounding' ? 'rounding' : 'payment'),
+      id: index === 0 ? formId : newId(),
       shiftId: shift.id,
       bill: order.split ? bill?.index : undefined,
     }));
     if (paidSoFar(payments) === due) return (await sell(shift.id, payments)) ? 'sold' : null;
-    const takes = payments.map(
-      (payment): Intent => ({id: payment.id, kind: 'payment.take', data: {orderId, payment}}),
-    );
+    const takes = payments.map((payment): Intent => ({
+      id: payment.id,
+      kind: 'payment.take',
+      data: {orderId, payment},
+    }));
     return (await saveWith(takes)) ? 'taken' : null;
   }
 
@@ -150,7 +151,7 @@ export function useCheckout(cart: CartOrder) {
       if (due < 0) showFailure(new Refusal('overpaid'));
       const step = outlet.cashRounding;
       const exact = cashPayments(due, cashDue(due, step), step);
-      return due >= 0 && (await pay(saleId, exact)) === 'sold' ? saleId : null;
+      return due >= 0 && (await pay(newId(), exact)) === 'sold' ? saleId : null;
     },
   };
 }

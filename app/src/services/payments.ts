@@ -1,4 +1,10 @@
-import type {AcquirerChoice, DynamicQris, QrisAccount, QrisCredentials, StaticQris} from '@pos/core';
+import type {
+  AcquirerChoice,
+  DynamicQris,
+  QrisAccount,
+  QrisCredentials,
+  StaticQris,
+} from '@pos/core';
 import {api} from './api';
 
 // Longer than the server waits for an acquirer, so that its answer is the one that is shown.

@@ -9,7 +9,8 @@ export const MOST_CHANGE = 1_000_000;
 /** A payment as the cashier decides it. The till adds its id, shift and bill. */
 export type Tendered = Pick<Payment, 'tender' | 'amount' | 'tendered' | 'points'>;
 
-export const paidSoFar = (payments: readonly Tendered[]) => sum(payments, payment => payment.amount);
+export const paidSoFar = (payments: readonly Tendered[]) =>
+  sum(payments, payment => payment.amount);
 
 export const changeGiven = (payments: readonly Tendered[]) =>
   sum(payments, ({amount, tendered = amount}) => tendered - amount);

@@ -26,14 +26,18 @@ export function accountRoutes(api: Api, services: Services) {
   const publicUrl = ({protocol, host}: FastifyRequest) =>
     services.settings.PUBLIC_URL?.replace(/\/$/, '') ?? `${protocol}://${host}`;
 
-  api.get('/payments/acquirers', {config}, async (request): Promise<{acquirers: AcquirerChoice[]}> => ({
-    acquirers: gateway.acquirers.map(acquirer => ({
-      id: acquirer.id,
-      name: acquirer.name,
-      needsSecret: needsSecret(acquirer),
-      notifyUrl: acquirer.notify ? publicUrl(request) + notifyPathOf(acquirer) : null,
-    })),
-  }));
+  api.get(
+    '/payments/acquirers',
+    {config},
+    async (request): Promise<{acquirers: AcquirerChoice[]}> => ({
+      acquirers: gateway.acquirers.map(acquirer => ({
+        id: acquirer.id,
+        name: acquirer.name,
+        needsSecret: needsSecret(acquirer),
+        notifyUrl: acquirer.notify ? publicUrl(request) + notifyPathOf(acquirer) : null,
+      })),
+    }),
+  );
 
   api.put(
     '/payments/account',

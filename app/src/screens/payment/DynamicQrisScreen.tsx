@@ -45,7 +45,11 @@ function Acquirers({acquirers}: {acquirers: AcquirerChoice[]}) {
               <Txt selectable>{notifyUrl}</Txt>
             </>
           ) : null}
-          <Button kind="quietDanger" label={t('qris.disconnect')} onPress={() => setLeaving(true)} />
+          <Button
+            kind="quietDanger"
+            label={t('qris.disconnect')}
+            onPress={() => setLeaving(true)}
+          />
         </Card>
       )}
       <SectionTitle title={t('qris.acquirers')} />

@@ -33,7 +33,10 @@ function Paying({cart, onSold, onLeave}: PayingProps) {
   const print = usePrint();
   const checkout = useCheckout(cart);
   const {bills, shift, canSplit} = checkout;
-  const firstUnpaid = Math.max(0, bills.findIndex(bill => bill.due > 0));
+  const firstUnpaid = Math.max(
+    0,
+    bills.findIndex(bill => bill.due > 0),
+  );
   const [chosen, choose] = useState(firstUnpaid);
   const [open, setOpen] = useState<'details' | 'split' | 'handBack' | null>(null);
   const close = () => setOpen(null);
@@ -102,7 +105,9 @@ function Paying({cart, onSold, onLeave}: PayingProps) {
           {details}
         </Sheet>
       )}
-      {open === 'split' && <SplitSheet checkout={checkout} onSplit={() => choose(0)} onClose={close} />}
+      {open === 'split' && (
+        <SplitSheet checkout={checkout} onSplit={() => choose(0)} onClose={close} />
+      )}
       {open === 'handBack' && shift && (
         <HandBackSheet checkout={checkout} bill={bill} shiftId={shift.id} onClose={close} />
       )}

@@ -8,7 +8,9 @@ import {useText} from '../../../i18n/useText';
 
 function Link({icon, label, onPress}: {icon: IconName; label: string; onPress: () => void}) {
   return (
-    <Tappable onPress={onPress} className="min-h-12 flex-1 flex-row items-center justify-center gap-2">
+    <Tappable
+      onPress={onPress}
+      className="min-h-12 flex-1 flex-row items-center justify-center gap-2">
       <Icon name={icon} size={18} tone="brandInk" />
       <Txt look="small" tone="brandInk" className="shrink font-bold">
         {label}

@@ -179,7 +179,12 @@ export function SplitSheet({checkout, onSplit, onClose}: SplitSheetProps) {
         </>
       )}
       {current && (
-        <Button kind="quiet" icon="call-merge" label={t('split.undo')} onPress={() => apply(null)} />
+        <Button
+          kind="quiet"
+          icon="call-merge"
+          label={t('split.undo')}
+          onPress={() => apply(null)}
+        />
       )}
     </FormSheet>
   );

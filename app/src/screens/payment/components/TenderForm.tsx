@@ -128,11 +128,7 @@ export function TenderForm({checkout, bill, lapsedCode, onSold}: TenderFormProps
           onPress={confirm}
         />
       }>
-      <TenderPicker
-        value={tender}
-        obstacles={limits.obstacles}
-        onChange={chooseTender}
-      />
+      <TenderPicker value={tender} obstacles={limits.obstacles} onChange={chooseTender} />
       {code.failure && tender === 'qris_dynamic' && !obstacle && <Banner message={code.failure} />}
       {lapsedCode && !code.failure && <Banner accent="warning" message={t(`qris.${lapsedCode}`)} />}
       {obstacle ? (

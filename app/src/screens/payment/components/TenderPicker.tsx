@@ -48,7 +48,10 @@ export function TenderPicker({value, obstacles, onChange}: TenderPickerProps) {
             onPress={() => onChange(tender)}
             className={`min-h-12 w-1/3 items-center justify-center rounded-2xl px-1 py-1 ${chosen ? 'bg-brand' : ''}`}>
             <Icon name={obstacles[tender] ? 'cancel' : ICONS[tender]} size={20} tone={tone} />
-            <Txt look="small" tone={tone} className={`text-center ${obstacles[tender] ? '' : 'font-bold'}`}>
+            <Txt
+              look="small"
+              tone={tone}
+              className={`text-center ${obstacles[tender] ? '' : 'font-bold'}`}>
               {t(`tender.${tender}`)}
             </Txt>
           </Tappable>
