@@ -6,7 +6,7 @@ import {CREDENTIALS, startAcquirer, type LocalAcquirer} from '../tests/payments/
 import {spawnServer} from '../tests/support/spawnServer';
 import {button, expectFigures, expectNotice, text} from './drivers/controls';
 import {addItem, goToPayment} from './drivers/order';
-import {dynamicCode, enterCredentials, showDynamicCode} from './drivers/payment';
+import {dynamicCode, connectAcquirer, showDynamicCode} from './drivers/payment';
 import {openSetting, openView} from './drivers/shell';
 import {openShift} from './drivers/shift';
 import {look} from './support/look';
@@ -72,7 +72,7 @@ test('the owner connects an acquirer, and a paid code completes its sale', async
   const till = await openTill();
   await openSetting(till, 'Dynamic QRIS');
   await button(till, /^Bank Uji/).click();
-  await enterCredentials(till, {
+  await connectAcquirer(till, {
     'Merchant ID': CREDENTIALS.merchantId,
     'Partner ID': CREDENTIALS.partnerId,
     'Client secret': 'mistyped',
@@ -80,7 +80,7 @@ test('the owner connects an acquirer, and a paid code completes its sale', async
   });
   await expectNotice(till, 'refused the credentials');
   await look(till, 'credentials');
-  await enterCredentials(till, {'Client secret': CREDENTIALS.clientSecret});
+  await connectAcquirer(till, {'Client secret': CREDENTIALS.clientSecret});
   await expect(text(till, 'Connected')).toBeVisible();
   await look(till, 'acquirers');
 

@@ -147,11 +147,17 @@ test('a closed shift, a mistyped amount, a scan and a double tap take nothing ex
   });
 });
 
-test("a till takes over another's order and finishes it with points", async ({openTill, backOffice}) => {
+test("a till takes over another's order and finishes it with points", async ({
+  openTill,
+  backOffice,
+}) => {
   const [orderId, memberId, terminalId] = [randomUUID(), randomUUID(), randomUUID()];
   const add = [backOffice.line(await backOffice.addProduct('Nasi Goreng', 55_000))];
-  await backOffice.do('loyalty.save', {id: LOYALTY_ID, changes: {earnPer: 10_000, redeemValue: 1000}});
-  await backOffice.do('member.enrol', {name: 'Dewi', phone: '081200011122'}, memberId);
+  await backOffice.do('loyalty.save', {
+    id: LOYALTY_ID,
+    changes: {earnPer: 10_000, redeemValue: 1000},
+  });
+  await backOffice.do('member.enrol', {id: memberId, name: 'Dewi', phone: '6281200011122'});
   await backOffice.do('points.adjust', {memberId, delta: 40, reason: 'Welcome'});
   await backOffice.sync();
   const till = await openTill();
@@ -168,7 +174,9 @@ test("a till takes over another's order and finishes it with points", async ({op
 
   await openView(till, 'Order');
   await button(till, /^Open orders/).click();
-  await button(till, /Rp55\.000/).last().click();
+  await button(till, /Rp55\.000/)
+    .last()
+    .click();
   await goToPayment(till);
   await look(till, 'take-over');
   await button(till, 'Take over').click();

@@ -68,7 +68,7 @@ export async function uploadQris(page: Page, buffer: Buffer): Promise<void> {
 }
 
 /** On the Dynamic QRIS settings screen. */
-export async function enterCredentials(page: Page, values: Record<string, string>): Promise<void> {
+export async function connectAcquirer(page: Page, values: Record<string, string>): Promise<void> {
   await fill(sheet(page), values);
   await button(sheet(page), 'Check and connect').click();
 }

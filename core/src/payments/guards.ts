@@ -32,8 +32,13 @@ export function requireDue(order: Order, {bill = 0, amount}: Pick<Payment, 'bill
 }
 
 /** `payments` are all of the order's, since points leave the balance only with the sale. */
-export function requireTakeable(books: Reader, memberId: string | null, payments: Payment[]) {
-  if (payments.some(({id, tender}) => tender === 'qris_dynamic' && !books.get('payment', id)))
+export function requireTakeable(
+  books: Reader,
+  {orderId, memberId}: {orderId: string; memberId: string | null},
+  payments: Payment[],
+) {
+  const taken = new Set(books.get('order', orderId)?.payments.map(payment => payment.id));
+  if (payments.some(({id, tender}) => tender === 'qris_dynamic' && !taken.has(id)))
     throw new Refusal('qris_unconfirmed');
   const points = pointsRedeemed(payments);
   if (points === 0) return;

@@ -32,7 +32,7 @@ export const takePayment = defineOperation({
     const order = requirePayableOrder(books, op, orderId);
     requireOpenShift(books, payment.shiftId);
     const due = requireDue(order, payment);
-    requireTakeable(books, order.terms.memberId, [...order.payments, payment]);
+    requireTakeable(books, {orderId, memberId: order.terms.memberId}, [...order.payments, payment]);
     if (order.payments.length >= MOST_AHEAD_OF_SALE) throw new Refusal('too_many_payments');
     const wrongAmount =
       tender === 'points'

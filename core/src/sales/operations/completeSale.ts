@@ -132,7 +132,7 @@ export const completeSale = defineOperation({
     const {orderId, shiftId, terms, payments} = op.data;
     requireOpenShift(books, shiftId);
     if (books.get('order', orderId)) requirePayableOrder(books, op, orderId);
-    requireTakeable(books, terms.memberId, payments);
+    requireTakeable(books, {orderId, memberId: terms.memberId}, payments);
   },
   effect(op, books) {
     if (books.get('sale', op.id)) return;
