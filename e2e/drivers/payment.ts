@@ -10,8 +10,6 @@ export async function payCash(page: Page, tendered: string): Promise<void> {
   await button(page, 'Confirm payment').click();
 }
 
-export const payExactCash = (page: Page) => button(page, 'Exact cash').click();
-
 /** Without `figure`, pays all that the tender can. For points the figure is a number of points. */
 export async function payBy(
   page: Page,

@@ -1,3 +1,4 @@
+import type {Bill} from '@pos/core';
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState} from 'react';
 import type {Checkout} from '../../hooks/useCheckout';
@@ -7,20 +8,21 @@ import {useFiledRecord} from '../../hooks/useRecords';
  * Follows a bill's dynamic code. `onSettled` runs when the order is paid while the code is on show;
  * money that comes at any other time is left for the cashier to accept.
  */
-export function useCodeWatch(checkout: Checkout, bill: number, onSettled: () => unknown) {
-  const live = checkout.liveCodes.find(code => code.bill === bill);
+export function useCodeWatch(checkout: Checkout, bill: Bill, onSettled: () => unknown) {
+  const live = checkout.liveCodes.find(code => code.bill === bill.index);
   const liveId = live?.id;
-  const [lastId, setLastId] = useState('');
-  if (liveId && liveId !== lastId) setLastId(liveId);
-  const last = useFiledRecord('dynamicQris', lastId);
+  const [shown, setShown] = useState({id: '', due: 0});
+  if (liveId && liveId !== shown.id) setShown({id: liveId, due: bill.due});
+  const last = useFiledRecord('dynamicQris', shown.id);
 
   const inFront = useIsFocused();
   const ended = useEffectEvent(() => {
-    if (lastId && inFront && checkout.due === 0 && !checkout.heldElsewhere) void onSettled();
+    if (shown.id && inFront && checkout.due === 0 && !checkout.heldElsewhere) void onSettled();
   });
   useEffect(() => {
     if (!liveId) ended();
   }, [liveId]);
 
-  return {live, ending: !live && last?.bill === bill ? last.status : undefined};
+  // How a code ended stops being news once something else has been paid.
+  return {live, ending: !live && shown.due === bill.due ? last?.status : undefined};
 }

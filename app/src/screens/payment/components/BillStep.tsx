@@ -78,7 +78,7 @@ export function BillStep(props: BillStepProps) {
   const {checkout, bill, onSold, onHandBack} = props;
   const t = useText();
   const onComplete = async () => (await checkout.payCash()) && onSold();
-  const {live, ending} = useCodeWatch(checkout, bill.index, onComplete);
+  const {live, ending} = useCodeWatch(checkout, bill, onComplete);
 
   if (checkout.heldElsewhere) return <TakeOver orderId={checkout.orderId} />;
   if (!checkout.shift) {

@@ -55,7 +55,8 @@ export function TenderForm({checkout, bill, lapsedCode, onSold}: TenderFormProps
   const {desktop} = useLayout();
   const box = useRef<TextInput>(null);
   const [formId] = useState(newId);
-  const [tender, setTender] = useState<ChosenTender>(lapsedCode ? 'qris_dynamic' : 'cash');
+  const [picked, setTender] = useState<ChosenTender>();
+  const tender = picked ?? (lapsedCode ? 'qris_dynamic' : 'cash');
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
   const limits = useTenderLimits(checkout, bill);
