@@ -10,6 +10,7 @@ import {Splash} from './components/Splash';
 import {ThemeProvider} from './context/ThemeContext';
 import {useAppSelector} from './features/hooks';
 import {persistor, reduxStore} from './features/store';
+import {useWipeWhenDeleted} from './hooks/useWipeWhenDeleted';
 import {ALL_TEXTS} from './i18n/allTexts';
 import {deviceLanguage, startI18n} from './i18n/startI18n';
 import {useText} from './i18n/useText';
@@ -20,6 +21,15 @@ import {ShopGate} from './screens/shop/ShopGate';
 
 startI18n(ALL_TEXTS);
 
+function Running() {
+  useWipeWhenDeleted();
+  return (
+    <ShopGate>
+      <RootGate />
+    </ShopGate>
+  );
+}
+
 function Restored() {
   const t = useText();
   const [waiting, setWaiting] = useState(false);
@@ -28,12 +38,7 @@ function Restored() {
     () => persistor.getState().bootstrapped,
   );
   useEffect(() => void claimStore(() => setWaiting(true)).then(() => persistor.persist()), []);
-  if (restored)
-    return (
-      <ShopGate>
-        <RootGate />
-      </ShopGate>
-    );
+  if (restored) return <Running />;
   if (!waiting) return <Splash />;
   return (
     <Splash title={t('shell.otherTabTitle')} message={t('shell.otherTabBody')}>

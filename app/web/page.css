@@ -19,7 +19,8 @@ body,
   scrollbar-color: #64748b transparent;
 }
 
-:focus-visible {
+/* Text inputs show their focus on the box around them. */
+:focus-visible:not(textarea, input:not([type='date'])) {
   outline: 2px solid rgb(var(--ink));
   outline-offset: -2px;
 }

@@ -51,7 +51,8 @@ function InputBox({label, invalid, leading, trailing, onFocus, onBlur, ...props}
       className={`min-h-[52px] flex-row items-center gap-2 rounded-xl bg-card ${focused ? 'border-2 pl-[13px]' : 'border pl-3.5'} ${border}`}>
       {leading}
       <TextInput
-        aria-label={label}
+        // Windows ignores aria-label on a text input.
+        accessibilityLabel={label}
         aria-invalid={invalid}
         placeholderTextColor={colors.hint}
         onFocus={event => {

@@ -4,6 +4,8 @@ import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useText} from '../i18n/useText';
 import {useOpenMenu} from '../platform/Shell';
+import {DeletionBanner} from '../screens/privacy/components/DeletionBanner';
+import {WaitingOrdersBanner} from '../screens/seller/components/WaitingOrdersBanner';
 import {IconButton} from './Button';
 import {SyncBadge} from './SyncBadge';
 import {Txt} from './Txt';
@@ -52,6 +54,8 @@ export function Screen({title, back, actions, children}: ScreenProps) {
         </View>
       </View>
       <View className="flex-1" style={{paddingLeft: left, paddingRight: right}}>
+        <DeletionBanner />
+        <WaitingOrdersBanner />
         {children}
       </View>
     </KeyboardAvoidingView>

@@ -29,8 +29,11 @@ export function Notices() {
   return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 4} />;
 }
 
-export const showSuccess = (message: string) =>
-  Toast.show({type: 'success', text1: message, visibilityTime: 2500});
-export const showWarning = (message: string) => Toast.show({type: 'warning', text1: message});
-export const showFailure = (error: unknown) =>
-  Toast.show({type: 'error', text1: explain(error), visibilityTime: 6000});
+// Shown at once, a notice would go to a sheet that is closing in this very moment, and vanish with it.
+const SETTLE_MS = 50;
+const show = (type: string, text1: string, visibilityTime: number) =>
+  void setTimeout(() => Toast.show({type, text1, visibilityTime}), SETTLE_MS);
+
+export const showSuccess = (message: string) => show('success', message, 2500);
+export const showWarning = (message: string) => show('warning', message, 4000);
+export const showFailure = (error: unknown) => show('error', explain(error), 6000);

@@ -12,10 +12,8 @@ export const guestDetailsSchema = z.object({
   address: field.note.trim().default(''),
 });
 
-export const hasAddressIfDelivered = z.refine<{type: string; address: string}>(
-  ({type, address}) => type !== 'delivery' || address !== '',
-  {path: ['address']},
-);
+export const hasAddressIfDelivered = ({type, address}: {type: string; address: string}) =>
+  type !== 'delivery' || address !== '';
 
 /** It names no price: the server prices the order. */
 export const checkoutSchema = guestDetailsSchema
@@ -35,6 +33,6 @@ export const checkoutSchema = guestDetailsSchema
       .min(1)
       .max(GUEST_LIMITS.lines),
   })
-  .check(hasAddressIfDelivered);
+  .refine(hasAddressIfDelivered, {path: ['address'], message: 'is needed for a delivery'});
 export type Checkout = z.output<typeof checkoutSchema>;
 export type CheckoutRequest = z.input<typeof checkoutSchema>;

@@ -36,7 +36,7 @@ const schema = guestDetailsSchema
         error: () => translate('shop.phoneInvalid'),
       }),
   })
-  .check(hasAddressIfDelivered);
+  .refine(hasAddressIfDelivered, {path: ['address'], error: () => translate('invalid.required')});
 
 function ChoiceRow({
   choice: {variantId, title: name, unitPrice, note},
