@@ -7,6 +7,7 @@ import {useOpenMenu} from '../platform/Shell';
 import {DeletionBanner} from '../screens/privacy/components/DeletionBanner';
 import {WaitingOrdersBanner} from '../screens/seller/components/WaitingOrdersBanner';
 import {IconButton} from './Button';
+import {ClockBanner} from './ClockBanner';
 import {SyncBadge} from './SyncBadge';
 import {Txt} from './Txt';
 
@@ -54,6 +55,7 @@ export function Screen({title, back, actions, children}: ScreenProps) {
         </View>
       </View>
       <View className="flex-1" style={{paddingLeft: left, paddingRight: right}}>
+        <ClockBanner />
         <DeletionBanner />
         <WaitingOrdersBanner />
         {children}
