@@ -98,15 +98,6 @@ export async function checkSignIns(): Promise<void> {
   await Promise.allSettled(everyone().map(person => clientOf(reduxStore, person).refresh()));
 }
 
-/** The businesses and people of whom this device keeps something. */
-export function knownHere() {
-  const tills = Object.keys(reduxStore.getState().session.tills);
-  return {
-    businessIds: [...new Set([...tills, ...everyone().flatMap(person => person.businessId ?? [])])],
-    personIds: [...new Set(everyone().map(person => person.id))],
-  };
-}
-
 async function forgetPeople(matches: (person: Person) => boolean): Promise<void> {
   for (const {sessionId} of everyone().filter(matches)) await forgetSignIn(reduxStore, sessionId);
 }

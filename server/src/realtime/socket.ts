@@ -39,6 +39,8 @@ export async function serveSocket(api: Api, services: Services, areas: Area[]): 
 
   await api.register(websocket, {
     options: {maxPayload: 4096, handleProtocols: offered => offered.has('phoenix') && 'phoenix'},
+    // A broken frame is the client's fault, and no reason for an error in the operator's log.
+    errorHandler: (_error, socket) => socket.terminate(),
     preClose(done) {
       for (const socket of api.websocketServer.clients) {
         socket.close(CLOSE.restart);

@@ -5,6 +5,7 @@ import {SegmentedField, TextField} from '../../components/Fields';
 import {useTypedForm} from '../../hooks/useTypedForm';
 import {explain, useLanguage, useText} from '../../i18n/useText';
 import {createBusiness} from '../../services/account';
+import {DeleteAccountButton} from '../privacy/components/DeleteAccountButton';
 import {AccountActions} from './components/AccountActions';
 import {AuthFrame} from './components/AuthFrame';
 
@@ -41,6 +42,7 @@ export function CreateBusinessScreen({onEnterCode}: {onEnterCode: () => void}) {
       </Card>
       <Button kind="quiet" label={t('founding.invited')} onPress={onEnterCode} />
       <AccountActions />
+      <DeleteAccountButton />
     </AuthFrame>
   );
 }

@@ -10,6 +10,7 @@ import {useTypedForm} from '../../hooks/useTypedForm';
 import {explain, useText} from '../../i18n/useText';
 import {authenticate} from '../../services/account';
 import {serverAddress} from '../../utils/serverAddress';
+import {OpenShopButton} from '../shop/ShopGate';
 import {AuthFrame} from './components/AuthFrame';
 import {ServerField} from './components/ServerField';
 
@@ -80,6 +81,7 @@ export function SignInScreen({onEnterCode, onBack}: SignInProps) {
         />
         <Button kind="quiet" label={t('code.enter')} onPress={onEnterCode} />
         {onBack && <Button kind="quiet" label={t('common.back')} onPress={onBack} />}
+        <OpenShopButton />
       </View>
     </AuthFrame>
   );

@@ -63,17 +63,23 @@ function DeviceCard({device, now}: {device: DeviceStatus; now: number}) {
         <Txt look="small" tone={pending > 0 ? 'warningInk' : 'muted'}>
           {pending > 0 ? t('devices.pending', {pending}) : t('devices.nothingPending')}
         </Txt>
-        <View className="mt-1 flex-row flex-wrap gap-2">
-          {isThisOne && <Badge label={t('devices.thisOne')} />}
-          {device.revokedAt !== null && <Badge accent="danger" label={t('devices.revoked')} />}
-          {inUse && silence < IN_TOUCH_MS && <Badge accent="success" label={t('badge.online')} />}
-          {inUse && silence > DAY_MS && <Badge accent="warning" label={t('devices.silent')} />}
-          {parked > 0 && <Badge accent="danger" label={t('devices.parked', {parked})} />}
+        <View className="mt-1 flex-row items-center">
+          <View className="flex-1 flex-row flex-wrap gap-2">
+            {isThisOne && <Badge label={t('devices.thisOne')} />}
+            {device.revokedAt !== null && <Badge accent="danger" label={t('devices.revoked')} />}
+            {inUse && silence < IN_TOUCH_MS && <Badge accent="success" label={t('badge.online')} />}
+            {inUse && silence > DAY_MS && <Badge accent="warning" label={t('devices.silent')} />}
+            {parked > 0 && <Badge accent="danger" label={t('devices.parked', {parked})} />}
+          </View>
+          {inUse && !isThisOne && (
+            <Button
+              kind="quietDanger"
+              label={t('devices.revoke')}
+              onPress={() => setAsking(true)}
+            />
+          )}
         </View>
       </View>
-      {inUse && !isThisOne && (
-        <Button kind="quietDanger" label={t('devices.revoke')} onPress={() => setAsking(true)} />
-      )}
       {asking && (
         <ConfirmSheet
           title={t('devices.revokeTitle', {device: title})}

@@ -62,7 +62,7 @@ export function PinPad({onEntered, problem, disabled}: PinPadProps) {
         ))}
         <TextInput
           ref={keyboard}
-          aria-label={t('pin.label')}
+          accessibilityLabel={t('pin.label')}
           autoFocus
           autoComplete="off"
           inputMode="none"

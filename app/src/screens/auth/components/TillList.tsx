@@ -1,5 +1,6 @@
 import type {OutletChoice, Terminal} from '@pos/core';
 import {useEffect, useEffectEvent, useState} from 'react';
+import {View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Badge, Banner, RowCard} from '../../../components/Card';
 import {Empty, Loading} from '../../../components/States';
@@ -53,7 +54,9 @@ export function TillList({outlets, currentId, automatic, onRefresh}: TillListPro
           subtitle={terminal.name}
           onPress={terminal.id === currentId ? undefined : () => void choose(terminal)}>
           {terminal.id === currentId ? (
-            <Badge accent="success" label={t('devices.thisOne')} />
+            <View>
+              <Badge accent="success" label={t('devices.thisOne')} />
+            </View>
           ) : null}
         </RowCard>
       ))}
