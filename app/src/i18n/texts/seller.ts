@@ -2,7 +2,7 @@ import type {Texts} from '../startI18n';
 
 export const sellerTexts = {
   'view.Seller': ['Online orders', 'Pesanan online'],
-  'view.ShopSetup': ['Online shop and table codes', 'Toko online dan kode meja'],
+  'view.ShopSetup': ['Online shop', 'Toko online'],
   'seller.empty': [
     'No online orders are waiting. New ones appear here by themselves.',
     'Tidak ada pesanan online yang menunggu. Pesanan baru akan muncul sendiri.',
