@@ -35,7 +35,7 @@ function TabBar({state, navigation, insets}: BottomTabBarProps) {
             key={name}
             role="tab"
             aria-selected={active}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => navigation.navigate<string>(name)}
             className="min-h-16 flex-1 items-center justify-center gap-0.5">
             <View className={`rounded-xl px-4 py-1 ${active ? 'bg-brand/15' : ''}`}>
               <Icon name={icon} tone={active ? 'brandInk' : 'muted'} />
