@@ -6,7 +6,7 @@ import {encodeEscPos} from '../services/printing/escPos';
 import type {BluetoothPrinters} from './bluetooth';
 
 // The encoder needs it, and Hermes has none.
-Object.assign(globalThis, {structuredClone: clone});
+globalThis.structuredClone ??= clone as typeof structuredClone;
 
 const ANDROID_12 = 31;
 
