@@ -194,6 +194,21 @@ test('bills say that they are unpaid, and each part of a split prints its own sh
   expect(kitchen).toMatch(/-\n1 x Kopi Susu\n {2}\* Tanpa gula\n-+\n$/);
 });
 
+test("a split sale prints each guest's own receipt, with their own change", async () => {
+  const {till, lines} = await check3Sale();
+  const payments = [
+    {tender: 'cash' as const, amount: 50_600, tendered: 100_000, bill: 0},
+    {tender: 'card' as const, amount: 50_600, bill: 1},
+  ];
+  const split = {by: 'parts' as const, parts: 2};
+  const saleId = await till.sell(lines, {terms: CHECK_3_TERMS, payments, split});
+  const receipt = (bill?: number) => printedText(till, {kind: 'sale', saleId, copy: false, bill});
+
+  expect(await receipt(0)).toMatch(/Total +Rp50\.600\nCash +100\.000\nChange +49\.400\n-/);
+  expect(await receipt(1)).toMatch(/Bill 2 of 2[^]*Total +Rp50\.600\nCard +50\.600\n-/);
+  expect(await receipt()).toMatch(/Total +Rp101\.200\nCash +100\.000\nCard +50\.600\n/);
+});
+
 test('scenario 14: a reprint is unchanged after the product is renamed, repriced and deleted', async () => {
   const {till, coffee, anotherTill, allStored} = await cafeWithShift();
   const saleId = await till.sell([till.line(coffee, 2)]);

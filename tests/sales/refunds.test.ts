@@ -178,15 +178,15 @@ test('cash keyed as card is corrected by a pair, in the shift that took it', asy
 });
 
 test('a QRIS payment that the provider confirmed cannot be corrected', async () => {
-  const {till, coffee, shiftId, owner, write} = await cafeWithShift();
-  const payment = {id: randomUUID(), shiftId, tender: 'qris_dynamic' as const, amount: 20_000};
-  const [orderId, day] = [randomUUID(), till.store.today()];
-  const entered = {orderId, outletId: owner.outletId, at: 1, day, by: owner.id};
-  await write(books => books.put('payment', {...payment, ...entered, fate: 'loose'}));
+  const {till, coffee, shiftId, write} = await cafeWithShift();
+  const paymentId = randomUUID();
+  const saleId = await till.sell([till.line(coffee)]);
   await till.sync();
-  const saleId = await till.sell([till.line(coffee)], {orderId, payments: [payment]});
+  const payments = [{id: paymentId, shiftId, tender: 'qris_dynamic' as const, amount: 20_000}];
+  await write(books => books.put('sale', {...mustGet(books, 'sale', saleId), payments}));
+  await till.sync();
 
-  await expect(
-    till.do('sale.correctTender', {saleId, paymentId: payment.id, tender: 'cash'}),
-  ).rejects.toEqual(refusal('tender_not_correctable'));
+  await expect(till.do('sale.correctTender', {saleId, paymentId, tender: 'cash'})).rejects.toEqual(
+    refusal('tender_not_correctable'),
+  );
 });
