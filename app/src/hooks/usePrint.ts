@@ -10,7 +10,6 @@ import {
   printQueued,
   saleHandled,
   type Printable,
-  type Printing,
   type PrintJob,
 } from '../features/printing';
 import {reduxStore} from '../features/store';
@@ -21,7 +20,7 @@ import {newId} from '../utils/newId';
 import {usePress} from './usePress';
 
 const {dispatch} = reduxStore;
-const printing = (): Printing => reduxStore.getState().printing;
+const printing = () => reduxStore.getState().printing;
 
 export async function sendSlip(name: string, slip: Slip, openDrawer = false): Promise<void> {
   const {printer, columns} = printing();
@@ -32,9 +31,11 @@ export async function sendSlip(name: string, slip: Slip, openDrawer = false): Pr
 
 // A printer takes one job at a time.
 let turn: Promise<void> = Promise.resolve();
+const underWay = new Set<string>();
 
 /** A job leaves the queue only once it was handed over. One that fails waits for a person. */
 function run(press: Press, job: PrintJob, openDrawer = false): void {
+  underWay.add(job.id);
   turn = turn.then(async () => {
     if (!printing().jobs.some(({id}) => id === job.id)) return;
     try {
@@ -45,6 +46,7 @@ function run(press: Press, job: PrintJob, openDrawer = false): void {
       dispatch(printFailed({id: job.id, fault}));
       showFailure(new Refusal(fault));
     }
+    underWay.delete(job.id);
   });
 }
 
@@ -64,8 +66,8 @@ export function usePrint() {
   return useMemo(() => {
     function print(what: Printable, openDrawer = false) {
       const job = {id: newId(), businessId, at: press.store.now(), what, fault: null};
-      dispatch(printQueued(job));
       run(press, job, openDrawer);
+      dispatch(printQueued(job));
     }
     function kitchenSlip(job: Job<'kitchen'>) {
       if (printing().kitchenSlips && job.lines.length > 0) print({...job, kind: 'kitchen'});
@@ -102,9 +104,9 @@ export const kitchenJobOf = ({id, orderId, lines}: Sale): Job<'kitchen'> => ({
   lines: lines.map(({id, qtyMilli}) => ({id, qtyMilli})),
 });
 
-/** This business's jobs that are not printed yet, oldest first. */
-export function usePrintJobs(): PrintJob[] {
-  const jobs: PrintJob[] = useAppSelector(state => state.printing.jobs);
+/** This business's jobs that failed, or were cut off when the app last closed. Oldest first. */
+export function useWaitingPrints(): PrintJob[] {
+  const jobs = useAppSelector(state => state.printing.jobs);
   const businessId = useTill().business.id;
-  return jobs.filter(job => job.businessId === businessId);
+  return jobs.filter(job => job.businessId === businessId && (job.fault || !underWay.has(job.id)));
 }

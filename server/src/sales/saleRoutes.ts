@@ -73,7 +73,7 @@ export function saleRoutes(api: Api, {db, bookkeeper}: Services): void {
       const caller = staffCaller(request);
       const {id, ...refund} = request.body;
       const sale = await readOwn(db, caller, 'sale', request.params.id);
-      const receiptNo = `${sale.receiptNo}-R${sale.refundIds.length + 1}`;
+      const receiptNo = `${sale.receiptNo}-R${id.slice(-6).toUpperCase()}`;
       const data = {...refund, saleId: sale.id, receiptNo};
       await bookkeeper.make(caller, sale.outletId, {id, kind: 'sale.refund', data});
       return {id};

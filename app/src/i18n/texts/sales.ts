@@ -48,7 +48,7 @@ export const saleTexts = {
   'receipt.refunded': ['Refunded', 'Dikembalikan'],
   'receipt.settled': ['Paid', 'Lunas'],
   'receipt.billNumber': ['Bill {{number}}', 'Tagihan {{number}}'],
-  'receipt.paid': ['Paid', 'Dibayar'],
+  'receipt.paid': ['{{amount}} paid in full', '{{amount}} lunas'],
   'receipt.due': ['Left to pay', 'Sisa tagihan'],
   'receipt.orderTotal': ['Whole order', 'Total pesanan'],
   'refund.title': ['Refund', 'Pengembalian dana'],

@@ -1,11 +1,12 @@
-import {dayInReceiptNumber, findSaleEntries, type SaleEntry} from '@pos/core';
+import {dayInReceiptNumber, findSaleEntries, formatDay, type SaleEntry} from '@pos/core';
 import {useState} from 'react';
 import {FlatList, View} from 'react-native';
 import {SearchBar} from '../../components/Input';
 import {COLUMN, Screen} from '../../components/Screen';
 import {Empty, Fetched} from '../../components/States';
+import {Txt} from '../../components/Txt';
 import {useSalesOfDay, useToday, useUnsentIds} from '../../hooks/useSalesOfDay';
-import {useText} from '../../i18n/useText';
+import {useLanguage, useText} from '../../i18n/useText';
 import {PrintsWaiting} from '../printer/components/PrintsWaiting';
 import {DayStepper} from './components/DayStepper';
 import {ReceiptSheet} from './components/ReceiptSheet';
@@ -13,6 +14,7 @@ import {SaleRow} from './components/SaleRow';
 
 export default function SalesScreen() {
   const t = useText();
+  const language = useLanguage();
   const today = useToday();
   const [chosenDay, setDay] = useState<string | null>(null);
   const [search, setSearch] = useState('');
@@ -40,6 +42,11 @@ export default function SalesScreen() {
             data={findSaleEntries(entries, search)}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName={COLUMN}
+            ListHeaderComponent={
+              <Txt role="heading" aria-level={2} look="caption" tone="muted" className="px-1">
+                {day === today ? t('common.today') : formatDay(day, language)}
+              </Txt>
+            }
             ListEmptyComponent={
               <Empty
                 icon="receipt-text-outline"

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {Icon} from '../../../components/Icon';
 import {Tappable} from '../../../components/Tappable';
 import {useAppSelector} from '../../../features/hooks';
-import {usePrintJobs} from '../../../hooks/usePrint';
+import {useWaitingPrints} from '../../../hooks/usePrint';
 import {useText} from '../../../i18n/useText';
 import {bluetoothPrinters} from '../../../platform/bluetooth';
 import {PrinterSheet} from './PrinterSheet';
@@ -12,7 +12,7 @@ export function PrinterButton() {
   const t = useText();
   const [open, setOpen] = useState(false);
   const chosen = useAppSelector(state => state.printing.printer !== null);
-  const failed = usePrintJobs().some(job => job.fault);
+  const failed = useWaitingPrints().length > 0;
   const ready = (chosen || !bluetoothPrinters) && !failed;
   return (
     <>

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {Button} from '../../../components/Button';
 import {Banner} from '../../../components/Card';
-import {usePrintJobs} from '../../../hooks/usePrint';
+import {useWaitingPrints} from '../../../hooks/usePrint';
 import {useText} from '../../../i18n/useText';
 import {PrinterSheet} from './PrinterSheet';
 
@@ -9,7 +9,7 @@ import {PrinterSheet} from './PrinterSheet';
 export function PrintsWaiting() {
   const t = useText();
   const [open, setOpen] = useState(false);
-  const count = usePrintJobs().filter(job => job.fault).length;
+  const count = useWaitingPrints().length;
   return (
     <>
       {count > 0 && (

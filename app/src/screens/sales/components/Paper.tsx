@@ -32,10 +32,10 @@ function Row({text, value, style, weight}: SlipRow) {
   );
 }
 
-/** A slip on the screen, row for row as it prints. */
+/** A slip on the screen, row for row as it prints. It takes focus so that keys can scroll it. */
 export function Paper({slip}: {slip: Slip}) {
   return (
-    <View testID="paper" className={`${CARD} gap-1 p-4`}>
+    <View testID="paper" tabIndex={0} className={`${CARD} gap-1 p-4`}>
       {slip.map((row, index) => (
         <Row key={index} {...row} />
       ))}

@@ -6,7 +6,6 @@ import {
   linesLeft,
   refundSlip,
   saleSlip,
-  slipText,
   standingPayments,
   whyNotVoidable,
   type SaleFile,
@@ -24,11 +23,11 @@ import {usePress} from '../../../hooks/usePress';
 import {kitchenJobOf, usePrint} from '../../../hooks/usePrint';
 import {useSaleFile} from '../../../hooks/useSaleFiles';
 import {useText} from '../../../i18n/useText';
-import {share} from '../../../utils/share';
 import {CorrectTenderSheet} from './CorrectTenderSheet';
 import {Paper} from './Paper';
 import {RefundSheet} from './RefundSheet';
 import {SlipAction} from './SlipAction';
+import {SlipButtons} from './SlipButtons';
 import {VoidSheet} from './VoidSheet';
 
 type Remedy = 'refund' | 'void' | 'correct';
@@ -130,21 +129,7 @@ export function ReceiptSheet({saleId, refundId, justSold, onClose}: ReceiptSheet
   }
 
   const footer = file && (
-    <>
-      <Button
-        kind="outline"
-        icon="share-variant-outline"
-        className="flex-1"
-        label={t('common.share')}
-        onPress={() => share(slipText(slipOf(file, copy)))}
-      />
-      <Button
-        icon="printer-outline"
-        className="flex-1"
-        label={t(copy ? 'print.reprint' : 'print.print')}
-        onPress={() => printShown(file)}
-      />
-    </>
+    <SlipButtons slip={slipOf(file, copy)} reprint={copy} onPrint={() => printShown(file)} />
   );
   return (
     <Sheet

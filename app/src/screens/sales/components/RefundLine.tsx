@@ -35,37 +35,39 @@ export function RefundLine({line, typed, onChange}: RefundLineProps) {
     onChange(formatQuantity(Math.max(0, Math.min(line.qtyMilli, (qtyMilli ?? 0) + byMilli))));
   return (
     <Card role="group" aria-label={name} className="gap-1 py-3">
-      <View className="flex-row items-end gap-2">
-        <View className="flex-1 self-center">
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
+        <View className="min-w-[112px] flex-1">
           <Txt look="strong">{name}</Txt>
           <Txt look="small" tone="muted">
             {t('refund.left', {quantity: left, amount: formatRupiah(line.total)})}
           </Txt>
         </View>
-        <IconButton
-          icon="minus"
-          tone="brandInk"
-          className="mb-0.5 bg-brand/10"
-          label={t('refund.fewer')}
-          disabled={qtyMilli === 0}
-          onPress={() => step(-ONE_UNIT)}
-        />
-        <Input
-          label={t('refund.quantity')}
-          className="w-[76px]"
-          inputMode="decimal"
-          selectTextOnFocus
-          value={typed}
-          onChangeText={onChange}
-        />
-        <IconButton
-          icon="plus"
-          tone="brandInk"
-          className="mb-0.5 bg-brand/10"
-          label={t('refund.more')}
-          disabled={qtyMilli === line.qtyMilli}
-          onPress={() => step(ONE_UNIT)}
-        />
+        <View className="flex-row items-end gap-1.5">
+          <IconButton
+            icon="minus"
+            tone="brandInk"
+            className="mb-0.5 bg-brand/10"
+            label={t('refund.fewer')}
+            disabled={qtyMilli === 0}
+            onPress={() => step(-ONE_UNIT)}
+          />
+          <Input
+            label={t('refund.quantity')}
+            className="w-[84px]"
+            inputMode="decimal"
+            selectTextOnFocus
+            value={typed}
+            onChangeText={onChange}
+          />
+          <IconButton
+            icon="plus"
+            tone="brandInk"
+            className="mb-0.5 bg-brand/10"
+            label={t('refund.more')}
+            disabled={qtyMilli === line.qtyMilli}
+            onPress={() => step(ONE_UNIT)}
+          />
+        </View>
       </View>
       {qtyMilli === null && (
         <Txt role="alert" look="small" tone="dangerInk">

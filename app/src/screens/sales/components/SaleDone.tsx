@@ -37,7 +37,7 @@ export function SaleDone({saleId, onDismiss}: {saleId: string; onDismiss: () => 
     <View role="status" className={`${CARD} gap-2 p-3 shadow-lg`}>
       <View className="flex-row items-center gap-3 pl-1">
         <Icon name="check-circle" size={32} tone="successInk" />
-        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="flex-1">
           <View role="group" aria-label={t('money.change')}>
             <Txt look="caption" tone="muted">
               {t('money.change')}
@@ -46,12 +46,9 @@ export function SaleDone({saleId, onDismiss}: {saleId: string; onDismiss: () => 
               {formatRupiah(changeGiven(payments))}
             </Txt>
           </View>
-          <View role="group" aria-label={t('receipt.paid')}>
-            <Txt look="caption" tone="muted">
-              {t('receipt.paid')}
-            </Txt>
-            <Txt look="money">{formatRupiah(total)}</Txt>
-          </View>
+          <Txt look="small" tone="muted">
+            {t('receipt.paid', {amount: formatRupiah(total)})}
+          </Txt>
         </View>
         <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onDismiss} />
       </View>

@@ -1,4 +1,4 @@
-import {can, shiftSlip, slipText, type ShiftFile} from '@pos/core';
+import {can, shiftSlip, type ShiftFile} from '@pos/core';
 import {useState} from 'react';
 import {Button} from '../../../components/Button';
 import {Banner} from '../../../components/Card';
@@ -10,10 +10,10 @@ import {usePress} from '../../../hooks/usePress';
 import {usePrint} from '../../../hooks/usePrint';
 import {useShiftFile} from '../../../hooks/useSaleFiles';
 import {useText} from '../../../i18n/useText';
-import {share} from '../../../utils/share';
 import {Paper} from '../../sales/components/Paper';
-import {ShiftVerdict} from './ShiftVerdict';
+import {SlipButtons} from '../../sales/components/SlipButtons';
 import {CountSheet} from './CountSheet';
+import {ShiftVerdict} from './ShiftVerdict';
 
 /** A shift's report. Open it on a running shift only for those who may read reports. */
 export function ShiftSheet({shiftId, onClose}: {shiftId: string; onClose: () => void}) {
@@ -30,21 +30,7 @@ export function ShiftSheet({shiftId, onClose}: {shiftId: string; onClose: () => 
     file?.shift.outletId === outlet.id && shiftId !== ownShift?.id && can(staff, ['manage']);
 
   const footer = file && (
-    <>
-      <Button
-        kind="outline"
-        icon="share-variant-outline"
-        className="flex-1"
-        label={t('common.share')}
-        onPress={() => share(slipText(slipOf(file)))}
-      />
-      <Button
-        icon="printer-outline"
-        className="flex-1"
-        label={t('print.print')}
-        onPress={() => print({kind: 'shift', shiftId})}
-      />
-    </>
+    <SlipButtons slip={slipOf(file)} onPrint={() => print({kind: 'shift', shiftId})} />
   );
   return (
     <Sheet title={t('shift.report')} icon="cash-register" footer={footer} onClose={onClose}>
