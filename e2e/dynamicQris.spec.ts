@@ -27,7 +27,8 @@ const test = base.extend<object, {site: Site}>({
   site: [
     async ({browserName: _}, use) => {
       const acquirer = await startAcquirer();
-      const env = {...acquirer.env, DATA_DIR: mkdtempSync(join(tmpdir(), 'pos-qris-'))};
+      const {QRIS_ACQUIRERS} = acquirer.env;
+      const env = {QRIS_ACQUIRERS, DATA_DIR: mkdtempSync(join(tmpdir(), 'pos-qris-'))};
       let server = await spawnServer(env);
       const {url} = server;
       await use({
@@ -54,14 +55,14 @@ test.beforeEach(async ({backOffice}) => {
   await backOffice.sync();
 });
 
-/** Returns the reference that the acquirer has for the code on show. */
-async function ringUpAndShowCode(till: Page, {acquirer}: Site): Promise<string> {
+const newestCode = ({acquirer}: Site) => [...acquirer.codes.keys()].at(-1) ?? '';
+
+async function ringUpAndShowCode(till: Page): Promise<void> {
   await openShift(till, '100.000');
   await openView(till, 'Order');
   await addItem(till, 'Paket Rapat');
   await goToPayment(till);
   await showDynamicCode(till);
-  return [...acquirer.codes.keys()].at(-1) ?? '';
 }
 
 test('the owner connects an acquirer, and a paid code completes its sale', async ({
@@ -84,7 +85,10 @@ test('the owner connects an acquirer, and a paid code completes its sale', async
   await expect(text(till, 'Connected')).toBeVisible();
   await look(till, 'acquirers');
 
-  const reference = await ringUpAndShowCode(till, site);
+  await ringUpAndShowCode(till);
+  await button(till, 'Cancel code, pay another way').click();
+  await showDynamicCode(till);
+  const reference = newestCode(site);
   await expect(till.getByRole('timer')).toHaveText(/Expires in 1[45]:\d\d/);
   await look(till, 'live-code');
   site.acquirer.pay(reference);
@@ -107,7 +111,8 @@ test('check 7: a code that nobody pays expires after 15 minutes, and the order i
 }) => {
   await backOffice.client.request({method: 'PUT', path: '/payments/account', body: CREDENTIALS});
   const till = await openTill();
-  const reference = await ringUpAndShowCode(till, site);
+  await ringUpAndShowCode(till);
+  const reference = newestCode(site);
 
   await site.restartLater(15);
   await expect(text(till, /^The code expired unpaid/)).toBeVisible(PATIENT);

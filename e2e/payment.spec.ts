@@ -4,7 +4,7 @@ import type {Page} from '@playwright/test';
 import QRCode from 'qrcode';
 import vectors from '../core/test/fixtures/qris.json' with {type: 'json'};
 import type {TestTill} from '../tests/support/testTill';
-import {button, expectFigures, expectNotice, radio, text, textbox} from './drivers/controls';
+import {button, expectFigures, expectNotice, radio, sheet, text, textbox} from './drivers/controls';
 import {addItem, goToPayment, reopenOrder, scan} from './drivers/order';
 import {
   chooseTender,
@@ -16,6 +16,7 @@ import {
   splitEqually,
   uploadQris,
 } from './drivers/payment';
+import {attachPrinter} from './drivers/sales';
 import {goOffline, goOnline, openSetting, openView} from './drivers/shell';
 import {openShift} from './drivers/shift';
 import {look} from './support/look';
@@ -57,6 +58,7 @@ test('a split bill is paid offline by static QRIS, card and rounded cash, and is
   await button(till, 'Back').click();
   await openShift(till, '100.000');
 
+  const printer = await attachPrinter(till);
   await goOffline(till);
   await ringUp(till, 'Latte', 'Latte', 'Pisang Goreng');
   await look(till, 'checkout');
@@ -64,6 +66,11 @@ test('a split bill is paid offline by static QRIS, card and rounded cash, and is
   await expect(radio(till, 'Bill 1 · Rp23.724')).toBeVisible();
   await splitByLine(till, ['Latte']);
   await expectFigures(till, {'Amount due': 'Rp43.835'});
+
+  await button(till, 'Bill details').click();
+  await button(sheet(till), 'Print bill').click();
+  await expect.poll(() => printer.pages.at(-1)).toMatch(/1 of 2[^]*43\.835/);
+  await button(sheet(till), 'Close').click();
 
   await chooseTender(till, 'Dynamic QRIS');
   await expectNotice(till, 'Dynamic QRIS needs internet');
@@ -76,6 +83,8 @@ test('a split bill is paid offline by static QRIS, card and rounded cash, and is
   await payBy(till, 'Card');
   await expect(text(till, 'Bill 1 is paid.')).toBeVisible();
   await look(till, 'bill-paid');
+  await button(till, 'Print receipt').click();
+  await expect.poll(() => printer.pages.at(-1)).toMatch(/Static QRIS\s+20\.000\s+Card\s+23\.835/);
 
   await nextBill(till);
   await expectFigures(till, {'Amount due': 'Rp27.335', 'In cash, rounded down': 'Rp27.300'});
@@ -98,6 +107,7 @@ test('a closed shift, a mistyped amount, a scan and a double tap take nothing ex
   backOffice,
 }) => {
   await backOffice.addProduct('Paket Rapat', 101_200);
+  await backOffice.addProduct('Air Putih', 0);
   await backOffice.sync();
   const till = await openTill();
   await ringUp(till, 'Paket Rapat');
@@ -146,6 +156,10 @@ test('a closed shift, a mistyped amount, a scan and a double tap take nothing ex
     cash: 41_200,
     card: 60_000,
   });
+
+  await ringUp(till, 'Air Putih');
+  await button(till, 'Complete sale').click();
+  await expectFigures(till, {Paid: 'Rp0'});
 });
 
 test("a till takes over another's order and finishes it with points", async ({
@@ -168,7 +182,9 @@ test("a till takes over another's order and finishes it with points", async ({
   await backOffice.do('terminal.save', {id: terminalId, changes});
   backOffice.terminalId = terminalId;
   const shiftId = await backOffice.openShift();
-  await backOffice.do('order.edit', {orderId, terms: backOffice.terms({memberId}), add});
+  const tableId = randomUUID();
+  await backOffice.do('table.save', {id: tableId, changes: {label: 'T7'}});
+  await backOffice.do('order.edit', {orderId, tableId, terms: backOffice.terms({memberId}), add});
   const payment = {id: randomUUID(), shiftId, tender: 'cash', amount: 25_000} as const;
   await backOffice.do('payment.take', {orderId, payment});
   await backOffice.sync();
@@ -182,6 +198,10 @@ test("a till takes over another's order and finishes it with points", async ({
   await expectNotice(till, 'from 1 to 30');
   await look(till, 'points');
   await payBy(till, 'Points', '30');
-  expect((await theSale(backOffice))?.payments).toMatchObject([payment, {points: 30}]);
+  expect(await theSale(backOffice)).toMatchObject({
+    source: 'pos',
+    tableLabels: ['T7'],
+    payments: [payment, {points: 30}],
+  });
   expect(mustGet(backOffice.store, 'member', memberId).points).toBe(40 - 30 + 5);
 });

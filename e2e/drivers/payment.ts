@@ -1,4 +1,5 @@
 import {expect, type Page} from '@playwright/test';
+import {look} from '../support/look';
 import {button, fill, radio, sheet, textbox} from './controls';
 
 export type TenderName = 'Cash' | 'Card' | 'Transfer' | 'Static QRIS' | 'Dynamic QRIS' | 'Points';
@@ -29,7 +30,8 @@ export async function showDynamicCode(page: Page): Promise<void> {
   await expect(dynamicCode(page)).toBeVisible();
 }
 
-async function applySplit(page: Page): Promise<void> {
+async function applySplit(page: Page, by: string): Promise<void> {
+  await look(page, `split-${by}`);
   await button(sheet(page), 'Split').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
@@ -39,14 +41,14 @@ export async function splitByLine(page: Page, secondBill: string[]): Promise<voi
   await button(page, 'Split bill').click();
   await radio(sheet(page), 'By item').click();
   for (const name of secondBill) await button(sheet(page), `More: ${name}`).click();
-  await applySplit(page);
+  await applySplit(page, 'by-line');
 }
 
 export async function splitEqually(page: Page, parts: number): Promise<void> {
   await button(page, 'Split bill').click();
   await radio(sheet(page), 'Split equally').click();
   for (let count = 2; count < parts; count++) await button(sheet(page), 'More: Bills').click();
-  await applySplit(page);
+  await applySplit(page, 'equally');
 }
 
 /** Goes on from a bill that was just paid. */

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {writeFileSync} from 'node:fs';
-import {MINUTE_MS, mustGet, parseQris, type DynamicQris} from '@pos/core';
+import {MINUTE_MS, mustGet, parseQris, type Announcement, type DynamicQris} from '@pos/core';
 import {describe, expect, onTestFinished, test} from 'vitest';
 import {readAcquirers} from '../../server/src/payments/acquirers';
 import {signHmac, snapTimestamp, stringToSign} from '../../server/src/payments/snap/signatures';
@@ -128,10 +128,19 @@ describe.each([
 test('polling finds a payment that was never notified, also after the token was revoked', async () => {
   const bill = await connected();
   const {body: code} = await askForCode(bill);
+  const heard: Announcement[] = [];
+  bill.server.services.bus.listen(announcement => heard.push(announcement));
   bill.acquirer.tokens.clear();
   bill.acquirer.pay(code.reference);
   await later(bill.server, 5000);
   expect(await statusOf(bill, code)).toBe('paid');
+  await expect
+    .poll(() => heard, PATIENT)
+    .toContainEqual({
+      topic: `outlet:${code.outletId}`,
+      event: 'payment:status',
+      payload: {id: code.id, orderId: bill.orderId, status: 'paid'},
+    });
 });
 
 test('a bill has one live code, for no more than is due, and it locks the order', async () => {

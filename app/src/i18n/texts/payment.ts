@@ -18,8 +18,8 @@ export const paymentTexts = {
   'payment.confirm': ['Confirm payment', 'Konfirmasi pembayaran'],
   'payment.complete': ['Complete sale', 'Selesaikan transaksi'],
   'payment.keys': [
-    '↑ ↓ type · F8 exact cash · Enter or F9 confirm · F4 split · Esc back',
-    '↑ ↓ jenis · F8 uang pas · Enter atau F9 konfirmasi · F4 pisah · Esc kembali',
+    '↑ ↓ payment type · F8 exact cash · Enter or F9 confirm · F4 split · Esc back',
+    '↑ ↓ jenis pembayaran · F8 uang pas · Enter atau F9 konfirmasi · F4 pisah · Esc kembali',
   ],
   'payment.typeCash': [
     'Type the cash handed over, or choose Exact cash.',

@@ -7,6 +7,7 @@ import {useKeyboardScanner} from '../../components/scan';
 import {Page, Screen} from '../../components/Screen';
 import {Sheet} from '../../components/Sheet';
 import {Empty} from '../../components/States';
+import {Txt} from '../../components/Txt';
 import {useCart, type CartOrder} from '../../hooks/useCart';
 import {useCheckout} from '../../hooks/useCheckout';
 import {useKeys} from '../../hooks/useKeys';
@@ -29,7 +30,7 @@ interface PayingProps {
 
 function Paying({cart, onSold, onLeave}: PayingProps) {
   const t = useText();
-  const {wide} = useLayout();
+  const {wide, desktop} = useLayout();
   const print = usePrint();
   const checkout = useCheckout(cart);
   const {bills, shift, canSplit} = checkout;
@@ -67,6 +68,7 @@ function Paying({cart, onSold, onLeave}: PayingProps) {
   const amount = (
     <AmountCard
       bill={bill}
+      billCount={bills.length}
       onDetails={wide ? undefined : () => setOpen('details')}
       onSplit={canSplit ? () => setOpen('split') : undefined}
     />
@@ -81,6 +83,11 @@ function Paying({cart, onSold, onLeave}: PayingProps) {
             {amount}
             {details}
           </Page>
+          {desktop && (
+            <Txt look="small" tone="muted" className="p-4">
+              {t('payment.keys')}
+            </Txt>
+          )}
         </View>
       )}
       <View className="flex-1">

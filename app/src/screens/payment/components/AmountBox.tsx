@@ -20,7 +20,7 @@ export function AmountBox({label, error, ...input}: AmountBoxProps) {
     <View className="gap-1.5">
       <View
         className={`flex-row items-center gap-2 rounded-2xl border-2 bg-card pl-4 ${error ? 'border-dangerInk' : 'border-brandInk'}`}>
-        <Txt aria-hidden look="caption" tone="brandInk" className="max-w-[35%]">
+        <Txt aria-hidden look="caption" tone="brandInk" className="max-w-20">
           {label}
         </Txt>
         <TextInput

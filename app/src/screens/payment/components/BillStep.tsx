@@ -1,9 +1,12 @@
 import {changeGiven, formatRupiah, type Bill} from '@pos/core';
+import {View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Banner} from '../../../components/Card';
+import {Icon} from '../../../components/Icon';
 import {showFailure} from '../../../components/notices';
 import {Page} from '../../../components/Screen';
 import {Empty} from '../../../components/States';
+import {Txt} from '../../../components/Txt';
 import {useDevice} from '../../../context/DeviceContext';
 import type {Checkout} from '../../../hooks/useCheckout';
 import {useKeys} from '../../../hooks/useKeys';
@@ -42,7 +45,10 @@ function Paid({checkout, bill, onComplete, ...on}: BillStepProps & {onComplete: 
   const t = useText();
   const more = checkout.due > 0;
   const goOn = more ? on.onNextBill : onComplete;
-  useKeys(({key}) => key === 'F9' && (void goOn(), true));
+  useKeys(({key}) => {
+    if (key === 'F9') void goOn();
+    return key === 'F9';
+  });
 
   const change = changeGiven(bill.payments);
   const byCode = !more && bill.payments.at(-1)?.tender === 'qris_dynamic';
@@ -57,9 +63,11 @@ function Paid({checkout, bill, onComplete, ...on}: BillStepProps & {onComplete: 
           onPress={goOn}
         />
       }>
-      <Empty
-        icon="check-circle-outline"
-        message={more ? t('payment.billPaid', {number: bill.index + 1}) : t(settled)}>
+      <View className="grow items-center justify-center gap-4 p-4">
+        <Icon name="check-circle" size={64} tone="successInk" />
+        <Txt role="status" look="title" className="max-w-sm text-center">
+          {more ? t('payment.billPaid', {number: bill.index + 1}) : t(settled)}
+        </Txt>
         {more && (
           <Button
             kind="tinted"
@@ -68,7 +76,7 @@ function Paid({checkout, bill, onComplete, ...on}: BillStepProps & {onComplete: 
             onPress={on.onPrint}
           />
         )}
-      </Empty>
+      </View>
     </Step>
   );
 }

@@ -13,8 +13,8 @@ export function QuickCash({exact, onTake}: {exact: number; onTake: (tendered: nu
         <Tappable
           key={amount}
           onPress={() => void onTake(amount)}
-          className="min-h-12 grow items-center justify-center rounded-xl bg-success/10 px-2">
-          <Txt tone="successInk" className="font-black">
+          className="min-h-12 grow items-center justify-center rounded-xl border border-successInk/50 bg-success/10 px-2">
+          <Txt look="money" tone="successInk">
             {amount === exact ? t('payment.exact') : groupThousands(amount)}
           </Txt>
         </Tappable>

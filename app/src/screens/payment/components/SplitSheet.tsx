@@ -11,10 +11,11 @@ import {
 } from '@pos/core';
 import {useState} from 'react';
 import {View} from 'react-native';
-import {Button, IconButton} from '../../../components/Button';
-import {Banner, CARD, Card, FigureRow} from '../../../components/Card';
+import {Button} from '../../../components/Button';
+import {Banner, Card, FigureRow, RowCard} from '../../../components/Card';
 import {Segmented} from '../../../components/Chips';
 import {FormSheet} from '../../../components/Sheet';
+import {Stepper} from '../../../components/Stepper';
 import {Txt} from '../../../components/Txt';
 import type {Checkout} from '../../../hooks/useCheckout';
 import {useText} from '../../../i18n/useText';
@@ -24,38 +25,20 @@ interface CounterProps {
   title: string;
   subtitle?: string;
   value: string;
-  onLess?: () => void;
+  onFewer?: () => void;
   onMore?: () => void;
 }
 
-function Counter({title, subtitle, value, onLess, onMore}: CounterProps) {
+function Counter({title, subtitle, ...stepper}: CounterProps) {
   const t = useText();
-  const step = (icon: 'minus' | 'plus', onPress?: () => void) => (
-    <IconButton
-      icon={icon}
-      tone="brandInk"
-      className="bg-brand/10"
-      label={t(icon === 'plus' ? 'split.more' : 'split.less', {name: title})}
-      disabled={!onPress}
-      onPress={() => onPress?.()}
-    />
-  );
   return (
-    <View className={`${CARD} flex-row items-center gap-1 py-2 pl-4 pr-2`}>
-      <View className="flex-1">
-        <Txt look="strong">{title}</Txt>
-        {subtitle ? (
-          <Txt look="small" tone="muted">
-            {subtitle}
-          </Txt>
-        ) : null}
-      </View>
-      {step('minus', onLess)}
-      <Txt look="money" className="min-w-10 text-center">
-        {value}
-      </Txt>
-      {step('plus', onMore)}
-    </View>
+    <RowCard title={title} subtitle={subtitle}>
+      <Stepper
+        {...stepper}
+        fewerLabel={t('split.less', {name: title})}
+        moreLabel={t('split.more', {name: title})}
+      />
+    </RowCard>
   );
 }
 
@@ -108,7 +91,7 @@ export function SplitSheet({checkout, onSplit, onClose}: SplitSheetProps) {
         title={lineTitle(line)}
         subtitle={`${formatQuantity(line.qtyMilli)} × ${formatRupiah(line.unitPrice)}`}
         value={formatQuantity(row[chosen] ?? 0)}
-        onLess={row[chosen] ? move(chosen, chosen === 0 ? 1 : 0) : undefined}
+        onFewer={row[chosen] ? move(chosen, chosen === 0 ? 1 : 0) : undefined}
         onMore={source >= 0 ? move(source, chosen) : undefined}
       />
     );
@@ -144,7 +127,7 @@ export function SplitSheet({checkout, onSplit, onClose}: SplitSheetProps) {
           <Counter
             title={t('split.bills')}
             value={String(parts)}
-            onLess={parts > 2 ? () => setParts(parts - 1) : undefined}
+            onFewer={parts > 2 ? () => setParts(parts - 1) : undefined}
             onMore={parts < MOST_BILLS ? () => setParts(parts + 1) : undefined}
           />
           <Card>

@@ -52,7 +52,7 @@ interface TenderFormProps {
 /** Takes one payment. The next one gets a new form, and with it a new id. */
 export function TenderForm({checkout, bill, lapsedCode, onSold}: TenderFormProps) {
   const t = useText();
-  const {desktop} = useLayout();
+  const {wide} = useLayout();
   const box = useRef<TextInput>(null);
   const [formId] = useState(newId);
   const [picked, setTender] = useState<ChosenTender>();
@@ -71,7 +71,8 @@ export function TenderForm({checkout, bill, lapsedCode, onSold}: TenderFormProps
   function type(text: string) {
     setTyped(text);
     setError(undefined);
-    box.current?.focus();
+    // On a phone there is no keyboard to serve, and focusing would scroll the keypad away.
+    if (wide) box.current?.focus();
   }
   function chooseTender(next: ChosenTender) {
     setTender(next);
@@ -165,11 +166,6 @@ export function TenderForm({checkout, bill, lapsedCode, onSold}: TenderFormProps
           )}
           <Keypad value={typed.replace(/\D/g, '')} onChange={pressKey} />
         </>
-      )}
-      {desktop && (
-        <Txt look="small" tone="muted" className="mt-auto text-center">
-          {t('payment.keys')}
-        </Txt>
       )}
     </Step>
   );
