@@ -58,7 +58,5 @@ test('sales and shifts are only for the staff of their outlet who may see them',
   expect(await statusesFor(await hire(server, owner))).toEqual([200, 200, 403]);
   expect(await statusesFor(await hire(server, owner, {role: 'stock'}))).toEqual([403, 403, 403]);
   expect(await statusesFor(await hire(server, owner, outsider))).toEqual([403, 403, 403]);
-  const stranger = await createOwner(server.url);
-  expect((await statusesFor(stranger)).slice(1)).toEqual([404, 404]);
-  expect((await call(server.url, routes[0] ?? '', stranger)).body).toEqual({entries: []});
+  expect(await statusesFor(await createOwner(server.url))).toEqual([404, 404, 404]);
 });

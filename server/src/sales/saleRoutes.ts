@@ -1,8 +1,8 @@
-import {field, OPERATIONS, saleEntryOf, worksAt, type SaleFile} from '@pos/core';
+import {field, OPERATIONS, saleEntryOf, type SaleFile} from '@pos/core';
 import * as z from 'zod';
+import {requireOutlet} from '../accounts/caller';
 import {staffCaller} from '../accounts/guard';
 import type {Api} from '../http/api';
-import {notAllowed} from '../http/errors';
 import {readRecord, recordFrom, selectRecords} from '../records/read';
 import type {Services} from '../services';
 import {readAll, readOwn, withoutCosts} from './lookUp';
@@ -10,7 +10,9 @@ import {readAll, readOwn, withoutCosts} from './lookUp';
 const READERS = {access: ['sell', 'refund', 'reports']} as const;
 const params = z.object({id: field.id});
 
-export function saleRoutes(api: Api, {db, bookkeeper}: Services): void {
+export function saleRoutes(api: Api, services: Services): void {
+  const {db, bookkeeper} = services;
+
   async function memberName(businessId: string, id: string | null): Promise<string> {
     const member = id === null ? undefined : await readRecord(db, businessId, 'member', id);
     return member?.aliasOf ? memberName(businessId, member.aliasOf) : (member?.name ?? '');
@@ -26,10 +28,10 @@ export function saleRoutes(api: Api, {db, bookkeeper}: Services): void {
       },
     },
     async request => {
-      const {businessId, staff} = staffCaller(request);
+      const caller = staffCaller(request);
       const {outletId, day} = request.query;
-      if (!worksAt(staff, outletId)) throw notAllowed();
-      const rows = await selectRecords(db, businessId)
+      await requireOutlet(services, caller, outletId);
+      const rows = await selectRecords(db, caller.businessId)
         .where('kind', 'in', ['sale', 'refund'])
         .where('day', '=', day)
         .where('outlet_id', '=', outletId)
