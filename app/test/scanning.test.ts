@@ -27,5 +27,6 @@ test('fast and slow scanners are heard, without what was typed before', () => {
 test('a person typing in a field is not taken for a scanner', () => {
   expect(typeThenEnter('8991234567891', 180, true)).toBeNull();
   expect(typeThenEnter('50000', 60, true)).toBeNull();
+  expect(typeThenEnter('1.500.000', 60, true)).toBeNull();
   expect(typeThenEnter('americano', 60, true)).toBeNull();
 });

@@ -1,8 +1,8 @@
 // The slowest scanners leave 100 ms between keys.
 const SLOWEST_GAP_MS = 110;
 const SHORTEST_CODE = 3;
-// Stricter in a text field, where quick typing followed by Enter is common.
-const CODE_IN_FIELD = /^(?=.*\d)\S{7,}$/;
+// Stricter in a text field, where quick typing followed by Enter is common. `100.000` is money.
+const CODE_IN_FIELD = /^(?![\d.,]*[.,]\d{3}$)(?=.*\d)\S{7,}$/;
 
 /** Tells a scanner's run of keys, ended by Enter or Tab, from a person's typing. */
 export class KeyBurst {

@@ -41,6 +41,8 @@ export function OrderScreen(props: SellProps<'Order'>) {
     setReviewing(cart.saved !== undefined);
   }
 
+  if (dialog?.name === 'line' && !cart.lines.some(({id}) => id === dialog.lineId)) show(null);
+
   const soldId = route.params?.soldId;
   const lastLine = cart.lines.at(-1);
   const begun = lastLine !== undefined;
