@@ -33,6 +33,7 @@ export const orderTexts = {
   'order.deliverTo': ['Deliver to', 'Antar ke'],
   'order.address': ['Address', 'Alamat'],
   'order.addAddress': ['Add the delivery address', 'Isi alamat pengantaran'],
+  'order.earlierLines': ['Show earlier lines', 'Tampilkan item sebelumnya'],
   'order.new': ['New', 'Baru'],
   'order.more': ['One more {{name}}', 'Tambah satu {{name}}'],
   'order.fewer': ['One fewer {{name}}', 'Kurangi satu {{name}}'],

@@ -22,6 +22,7 @@ import {useLanguage, useText} from '../../i18n/useText';
 import type {MemberProps} from '../../navigations/members/MembersStack';
 import {IssueVouchersForm} from '../offers/components/IssueVouchersForm';
 import {VoucherRow} from '../offers/components/VoucherRow';
+import {RequestErasureButton} from '../privacy/components/RequestErasureButton';
 import {AdjustPointsForm} from './components/AdjustPointsForm';
 import {MemberForm} from './components/MemberForm';
 import {PointHistory} from './components/PointHistory';
@@ -90,6 +91,7 @@ function Details({member}: {member: Member}) {
         // The ledger is on the server, so it is read again whenever it may have changed.
         <PointHistory key={`${member.points} ${state}`} memberId={member.id} />
       )}
+      <RequestErasureButton name={member.name} phone={member.phone} />
       {form === 'edit' && <MemberForm member={member} onSaved={close} onClose={close} />}
       {form === 'adjust' && <AdjustPointsForm member={member} onClose={close} />}
       {form === 'voucher' && (

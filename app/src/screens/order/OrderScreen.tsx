@@ -22,9 +22,10 @@ import {useCartUpkeep} from './useCartUpkeep';
 import {useItemEntry} from './useItemEntry';
 import {useOrderFlow} from './useOrderFlow';
 
-export function OrderScreen(props: SellProps<'Order'>) {
+const AFTER_PAINT_MS = 100;
+
+function Counter(props: SellProps<'Order'>) {
   const {navigation, route} = props;
-  const t = useText();
   const {wide, desktop, contentWidth} = useLayout();
   const [dialog, show] = useState<Dialog | null>(null);
   const [reviewing, setReviewing] = useState(false);
@@ -47,7 +48,10 @@ export function OrderScreen(props: SellProps<'Order'>) {
   const lastLine = cart.lines.at(-1);
   const begun = lastLine !== undefined;
   useEffect(() => {
-    if (soldId && begun) navigation.setParams({soldId: undefined});
+    if (!soldId || !begun) return;
+    // This redraws the navigator, so it waits until the new line is on screen.
+    const timer = setTimeout(() => navigation.setParams({soldId: undefined}), AFTER_PAINT_MS);
+    return () => clearTimeout(timer);
   }, [soldId, begun, navigation]);
   const saleDone = soldId && !begun && (
     <SaleDone saleId={soldId} onDismiss={() => navigation.setParams({soldId: undefined})} />
@@ -73,7 +77,7 @@ export function OrderScreen(props: SellProps<'Order'>) {
   const cartWidth = contentWidth >= 900 ? 380 : 340;
   const covered = !wide && reviewing;
   return (
-    <Screen title={t('view.Sell')}>
+    <>
       <View className="flex-1 flex-row">
         <View className={`flex-1 ${covered ? 'hidden' : ''}`}>
           <Catalogue
@@ -105,6 +109,16 @@ export function OrderScreen(props: SellProps<'Order'>) {
       ) : (
         !HEARS_KEYS && <ScannerInput onCode={entry.scan} />
       )}
+    </>
+  );
+}
+
+/** The header stands outside the counter, which is redrawn for every line. */
+export function OrderScreen(props: SellProps<'Order'>) {
+  const t = useText();
+  return (
+    <Screen title={t('view.Sell')}>
+      <Counter {...props} />
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import type {CartOrder} from '../../hooks/useCart';
 import {useCheckout} from '../../hooks/useCheckout';
 import {useOpenShift} from '../../hooks/useOpenShift';
 import {usePrint} from '../../hooks/usePrint';
+import {useSteady} from '../../hooks/useSteady';
 import {useSubmit} from '../../hooks/useSubmit';
 import {translate} from '../../i18n/useText';
 import type {SellProps} from '../../navigations/sell/SellStack';
@@ -94,7 +95,7 @@ export function useOrderFlow(
       then?.();
     });
 
-  return {
+  return useSteady({
     open,
     turnTo,
     saveAndTurnTo,
@@ -114,5 +115,5 @@ export function useOrderFlow(
         const soldId = await checkout.payCash();
         if (soldId) navigation.setParams({soldId});
       }),
-  };
+  });
 }

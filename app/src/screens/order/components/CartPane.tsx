@@ -1,56 +1,34 @@
-import {formatRupiah, type OrderLine} from '@pos/core';
-import {useRef, type ReactNode} from 'react';
-import {FlatList, View} from 'react-native';
-import {IconButton} from '../../../components/Button';
-import {Icon} from '../../../components/Icon';
+import {formatRupiah} from '@pos/core';
+import {useDeferredValue, useRef, useState, type ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+import {Button} from '../../../components/Button';
 import {Empty} from '../../../components/States';
-import {Tappable} from '../../../components/Tappable';
 import {Txt} from '../../../components/Txt';
 import {isLocked} from '../../../features/cartEdits';
 import {useText} from '../../../i18n/useText';
 import {useOrderName, useShortages} from '../orderFacts';
 import {CartHeader} from './CartHeader';
 import {CartLine} from './CartLine';
+import {CartTitle} from './CartTitle';
 import type {OrderParts} from './parts';
 import {PayButtons} from './PayButtons';
 import {TermButtons} from './TermButtons';
 import {Totals} from './Totals';
 
-function CartTitle({cart, flow, show}: OrderParts) {
-  const t = useText();
-  const name = useOrderName(cart.orderId, cart.tableIds, cart.terms.memberId);
-  return (
-    <View className="flex-row items-center py-1 pl-4 pr-2">
-      <Tappable
-        onPress={() => show({name: 'contact'})}
-        className="min-h-12 flex-1 flex-row items-center gap-2">
-        <Txt look="title" numberOfLines={1} className="shrink">
-          {name || t(cart.saved ? 'order.savedOrder' : 'order.newOrder')}
-        </Txt>
-        <Icon name="pencil-outline" size={18} tone="muted" />
-      </Tappable>
-      <IconButton
-        icon="printer-outline"
-        tone="muted"
-        label={t('print.bill')}
-        disabled={cart.lines.length === 0}
-        onPress={flow.printBill}
-      />
-      <IconButton
-        icon="cart-remove"
-        tone="muted"
-        label={t('order.startOver')}
-        onPress={() => flow.open(null)}
-      />
-    </View>
-  );
-}
+// A virtualised list costs several redraws for each new line, so a long order is paged instead.
+const PAGE = 50;
 
 export function CartPane({whileEmpty, ...parts}: OrderParts & {whileEmpty?: ReactNode}) {
   const {cart, actions, flow, show} = parts;
   const {orderId, saved, terms, lines, priced} = cart;
   const t = useText();
-  const list = useRef<FlatList<OrderLine>>(null);
+  const list = useRef<ScrollView>(null);
+  const [pages, setPages] = useState(1);
+  const name = useOrderName(orderId, cart.tableIds, terms.memberId);
+  const filled = lines.length > 0;
+  // The buttons wake a frame after the first line, which is then drawn as quickly as the rest.
+  const payable = useDeferredValue(filled);
+  const savable = useDeferredValue(filled || cart.unsaved);
   const shownCount = useRef(lines.length);
   const shortages = useShortages(lines);
   const locked = isLocked(saved);
@@ -59,39 +37,41 @@ export function CartPane({whileEmpty, ...parts}: OrderParts & {whileEmpty?: Reac
     offer => offer && priced.subtotal < offer.minSpend,
   );
 
-  function followNewLine(_width: number, height: number) {
-    if (lines.length > shownCount.current)
-      list.current?.scrollToOffset({offset: height, animated: false});
+  function followNewLine() {
+    if (lines.length > shownCount.current) list.current?.scrollToEnd({animated: false});
     shownCount.current = lines.length;
   }
 
   return (
     <View role="region" aria-label={t('order.cart')} className="flex-1">
-      <CartTitle {...parts} />
-      <FlatList
+      <CartTitle
+        {...{flow, show}}
+        title={name || t(saved ? 'order.savedOrder' : 'order.newOrder')}
+        printable={payable}
+      />
+      <ScrollView
         ref={list}
-        data={lines}
-        extraData={shortages}
-        keyExtractor={line => line.id}
-        initialNumToRender={30}
         onContentSizeChange={followNewLine}
-        contentContainerClassName="grow px-4"
-        ListHeaderComponent={<CartHeader {...{orderId, locked, actions, show}} type={terms.type} />}
-        ListEmptyComponent={
-          whileEmpty ? (
-            <View className="py-3">{whileEmpty}</View>
-          ) : (
-            <Empty icon="cart-outline" message={t('order.empty')} />
-          )
-        }
-        renderItem={({item: line}) => (
+        contentContainerClassName="grow px-4">
+        <CartHeader {...{orderId, locked, actions, show}} type={terms.type} />
+        {!filled && whileEmpty && <View className="py-3">{whileEmpty}</View>}
+        {!filled && !whileEmpty && <Empty icon="cart-outline" message={t('order.empty')} />}
+        {lines.length > pages * PAGE && (
+          <Button
+            kind="quiet"
+            label={t('order.earlierLines')}
+            onPress={() => setPages(pages + 1)}
+          />
+        )}
+        {lines.slice(-pages * PAGE).map(line => (
           <CartLine
+            key={line.id}
             {...{line, locked, actions, show}}
             isNew={saved !== undefined && !savedIds.has(line.id)}
             shortMilli={shortages.get(line.variantId)}
           />
-        )}
-      />
+        ))}
+      </ScrollView>
       <View className="gap-2 border-t border-line px-4 py-3">
         <TermButtons
           {...{locked, show}}
@@ -109,7 +89,7 @@ export function CartPane({whileEmpty, ...parts}: OrderParts & {whileEmpty?: Reac
           </Txt>
         )}
         <Totals cart={cart} />
-        <PayButtons cart={cart} flow={flow} />
+        <PayButtons flow={flow} payable={payable} savable={savable} />
       </View>
     </View>
   );

@@ -1,5 +1,5 @@
-import {isSoldAt, searchProducts} from '@pos/core';
-import {memo, useEffect, useMemo, useRef, useState} from 'react';
+import {findByCode, isSoldAt, searchProducts} from '@pos/core';
+import {memo, useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {View, type TextInput} from 'react-native';
 import {Chips} from '../../../components/Chips';
 import {SearchBar} from '../../../components/Input';
@@ -8,6 +8,7 @@ import {ScanButton, useKeyboardScanner} from '../../../components/scan';
 import {useTill} from '../../../context/TillContext';
 import {useVisible} from '../../../hooks/useCatalogue';
 import {useKeys} from '../../../hooks/useKeys';
+import {useRecords} from '../../../hooks/useRecords';
 import {useText} from '../../../i18n/useText';
 import type {ShowDialog} from '../dialogs';
 import type {ItemEntry} from '../useItemEntry';
@@ -16,7 +17,10 @@ import {ProductGrid} from './ProductGrid';
 import {ScanTally} from './ScanTally';
 
 const looksLikeCode = (typed: string) => /^\S*\d\S*$/.test(typed.trim());
+/** `arrowed` is the position reached with the arrow keys, or -1. */
+const NO_SEARCH = {typed: '', missed: false, arrowed: -1};
 const CODE_PAUSE_MS = 200;
+const WARM_UP_MS = 300;
 
 /** The text to search by. A code is held back a moment, so that a scan does not shake the grid. */
 function useSettled(typed: string): string {
@@ -48,6 +52,22 @@ const CategoryPills = memo(function CategoryPills(props: {
   );
 });
 
+const CameraButton = memo(function CameraButton({onCode}: {onCode: (code: string) => void}) {
+  return <ScanButton onCode={onCode} tally={<ScanTally />} />;
+});
+
+/** Has the code and search indexes built shortly after a change, and not on the first key. */
+function useWarmIndexes(): void {
+  const products = useRecords('product');
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      findByCode(products, '');
+      searchProducts(products, '?', null);
+    }, WARM_UP_MS);
+    return () => clearTimeout(timer);
+  }, [products]);
+}
+
 interface CatalogueProps {
   width: number;
   levelId: string;
@@ -60,11 +80,12 @@ export const Catalogue = memo(function Catalogue({width, levelId, entry, show}: 
   const t = useText();
   const outletId = useTill().outlet.id;
   const input = useRef<TextInput>(null);
-  const [search, setSearch] = useState({typed: '', missed: false, arrowed: -1});
+  const [search, setSearch] = useState(NO_SEARCH);
   const [categoryId, setCategoryId] = useState<string | null>(null);
   const {typed, missed, arrowed} = search;
   const query = useSettled(typed);
 
+  useWarmIndexes();
   const visible = useVisible('product');
   const products = useMemo(
     () => visible.filter(product => isSoldAt(product, outletId)),
@@ -78,14 +99,18 @@ export const Catalogue = memo(function Catalogue({width, levelId, entry, show}: 
   const byName = typed.trim() !== '' && !looksLikeCode(typed);
   const marked = arrowed < 0 && byName ? 0 : arrowed;
 
-  const type = (text: string) => setSearch({typed: text, missed: false, arrowed: -1});
+  const type = (text: string) => setSearch({...NO_SEARCH, typed: text});
+
+  const chooseCategory = useCallback((id: string | null) => {
+    setCategoryId(id);
+    setSearch(NO_SEARCH);
+  }, []);
 
   function enter(): void {
     const refusal = arrowed < 0 && typed.trim() !== '' && entry.lookUp(typed.trim());
     const product = refusal === null ? undefined : found[marked];
     if (product) entry.tap(product);
-    if (product || !refusal)
-      return setSearch({typed: '', missed: false, arrowed: typed ? -1 : arrowed});
+    if (product || !refusal) return setSearch({...NO_SEARCH, arrowed: typed ? -1 : arrowed});
     showFailure(refusal);
     setSearch({...search, missed: true});
   }
@@ -126,13 +151,14 @@ export const Catalogue = memo(function Catalogue({width, levelId, entry, show}: 
               onSubmitEditing={enter}
             />
           </View>
-          <ScanButton onCode={entry.scan} tally={TALLY} />
+          <CameraButton onCode={entry.scan} />
           <OpenOrdersButton show={show} />
         </View>
-        <CategoryPills value={categoryId} onChange={setCategoryId} />
+        <CategoryPills value={categoryId} onChange={chooseCategory} />
       </View>
       <ProductGrid
         products={found}
+        filter={`${categoryId} ${query}`}
         emptiness={products.length === 0 ? 'order.noProducts' : 'order.noMatch'}
         width={width}
         levelId={levelId}
@@ -142,5 +168,3 @@ export const Catalogue = memo(function Catalogue({width, levelId, entry, show}: 
     </>
   );
 });
-
-const TALLY = <ScanTally />;

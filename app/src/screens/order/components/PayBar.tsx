@@ -32,7 +32,7 @@ export function PayBar({cart, flow, onReview}: OrderParts & {onReview: () => voi
       </Tappable>
       {cart.lines.length > 0 && (
         <View className="pb-2">
-          <PayButtons cart={cart} flow={flow} />
+          <PayButtons flow={flow} payable savable />
         </View>
       )}
     </View>

@@ -6,6 +6,7 @@ import type {TextKey} from '../../../i18n/allTexts';
 import {useText} from '../../../i18n/useText';
 import {ProductTile} from './ProductTile';
 
+const ROWS_ABOVE_MARK = 2;
 const GAP = 10;
 const GUTTER = 16;
 const NARROWEST_TILE = 150;
@@ -13,6 +14,8 @@ const TILE_HEIGHT = 116;
 
 interface ProductGridProps {
   products: Product[];
+  /** Names the search and category. Another one starts at the top. */
+  filter: string;
   emptiness: TextKey;
   width: number;
   levelId: string;
@@ -22,7 +25,7 @@ interface ProductGridProps {
 }
 
 export const ProductGrid = memo(function ProductGrid(props: ProductGridProps) {
-  const {products, emptiness, width, levelId, marked, onTap} = props;
+  const {products, filter, emptiness, width, levelId, marked, onTap} = props;
   const t = useText();
   const list = useRef<FlatList<number>>(null);
   const scale = Math.max(1, useWindowDimensions().fontScale);
@@ -35,14 +38,13 @@ export const ProductGrid = memo(function ProductGrid(props: ProductGridProps) {
   const rowCount = Math.ceil(products.length / columns);
   const rows = useMemo(() => Array.from({length: rowCount}, (_, row) => row), [rowCount]);
 
-  const markedRow = Math.floor(marked / columns);
+  const scrolled = useRef(false);
+  const topRow = Math.max(0, Math.floor(marked / columns) - ROWS_ABOVE_MARK);
   useEffect(() => {
-    if (markedRow >= 0)
-      list.current?.scrollToOffset({
-        offset: Math.max(0, markedRow - 2) * rowHeight,
-        animated: false,
-      });
-  }, [markedRow, rowHeight]);
+    // Scrolling forces a layout, which a search from the top can do without.
+    if (topRow > 0 || scrolled.current)
+      list.current?.scrollToOffset({offset: topRow * rowHeight, animated: false});
+  }, [topRow, rowHeight, filter]);
 
   return (
     <FlatList
@@ -50,6 +52,7 @@ export const ProductGrid = memo(function ProductGrid(props: ProductGridProps) {
       testID="product-grid"
       data={rows}
       extraData={props}
+      onScroll={({nativeEvent}) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
       keyExtractor={String}
       getItemLayout={(_, index) => ({index, length: rowHeight, offset: index * rowHeight})}
       initialNumToRender={4}

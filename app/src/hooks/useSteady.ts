@@ -1,0 +1,15 @@
+import {useLayoutEffect, useRef, useState} from 'react';
+
+type Handlers = Record<string, (...args: never[]) => unknown>;
+
+/** One object for the component's life, whose functions call the latest render's. */
+export function useSteady<T extends Handlers>(handlers: T): T {
+  const latest = useRef(handlers);
+  useLayoutEffect(() => void (latest.current = handlers));
+  // eslint-disable-next-line react-hooks/refs -- the ref is read only when a handler is called
+  const [steady] = useState(() => {
+    const forward = (name: string) => [name, (...args: never[]) => latest.current[name]?.(...args)];
+    return Object.fromEntries(Object.keys(handlers).map(forward)) as T;
+  });
+  return steady;
+}
