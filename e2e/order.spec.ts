@@ -28,7 +28,8 @@ import {
   searchBox,
 } from './drivers/order';
 import {addPriceLevel, addProduct} from './drivers/products';
-import {badge, goOffline, goOnline, openView} from './drivers/shell';
+import {attachPrinter} from './drivers/sales';
+import {badge, goOffline, goOnline, openSetting, openView} from './drivers/shell';
 import {openShift} from './drivers/shift';
 import {look} from './support/look';
 import {expect, PHONE, test} from './support/test';
@@ -84,6 +85,9 @@ test('scenario 22: scans count wherever the focus is, and a sale needs no mouse'
   await stockTheMenu(backOffice);
   const till = await openTill();
   await openShift(till, '100.000');
+  const printer = await attachPrinter(till);
+  await openSetting(till, 'Printer');
+  await till.getByRole('switch', {name: 'Kitchen slips'}).click();
   await openView(till, 'Order');
   await expect(productTile(till, 'Kopi Susu')).toBeVisible();
 
@@ -122,6 +126,7 @@ test('scenario 22: scans count wherever the focus is, and a sale needs no mouse'
   await expect
     .poll(async () => (await storedSales(backOffice)).map(sale => sale.total))
     .toEqual([65_563]);
+  await expect.poll(() => printer.pages).toEqual([expect.stringContaining('2 x Kopi Susu')]);
 
   await till.context().route('**/sync/pull*', () => undefined);
   await till.reload();

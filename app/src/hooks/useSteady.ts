@@ -6,7 +6,6 @@ type Handlers = Record<string, (...args: never[]) => unknown>;
 export function useSteady<T extends Handlers>(handlers: T): T {
   const latest = useRef(handlers);
   useLayoutEffect(() => void (latest.current = handlers));
-  // eslint-disable-next-line react-hooks/refs -- the ref is read only when a handler is called
   const [steady] = useState(() => {
     const forward = (name: string) => [name, (...args: never[]) => latest.current[name]?.(...args)];
     return Object.fromEntries(Object.keys(handlers).map(forward)) as T;

@@ -21,6 +21,7 @@ import {useCartActions} from './useCartActions';
 import {useCartUpkeep} from './useCartUpkeep';
 import {useItemEntry} from './useItemEntry';
 import {useOrderFlow} from './useOrderFlow';
+import {usePrintAfterSale} from './usePrintAfterSale';
 
 const AFTER_PAINT_MS = 100;
 
@@ -45,6 +46,7 @@ function Counter(props: SellProps<'Order'>) {
   if (dialog?.name === 'line' && !cart.lines.some(({id}) => id === dialog.lineId)) show(null);
 
   const soldId = route.params?.soldId;
+  usePrintAfterSale(soldId);
   const lastLine = cart.lines.at(-1);
   const begun = lastLine !== undefined;
   useEffect(() => {
