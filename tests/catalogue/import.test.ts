@@ -208,6 +208,22 @@ test('stores go to the outlets chosen for them, and one store does not reprice t
   expect(await shelf()).toEqual(['Roti | 1 | 9000 x4 @? | 9500 x4 @?']);
 });
 
+test('column order, extra columns and the spelling of accents and spaces make no difference', async () => {
+  const {file, shelf} = await openShop();
+  await file.import(
+    [
+      'No,Option 2 value,Option 1 value,Price,Category,Name,Handle',
+      '1,Es,Kecil,9000.00,Café,Teh\u00A0Manis,teh',
+      '2,,,,,,',
+      '3,Es,Besar,9500.00,Cafe\u0301,Teh Manis,teh',
+    ].join('\r'),
+  );
+  expect(await shelf()).toEqual([
+    'Teh Manis | Besar / Es | Café | 9500 x- @? | 9500 x- @?',
+    'Teh Manis | Kecil / Es | Café | 9000 x- @? | 9000 x- @?',
+  ]);
+});
+
 test('a faulty row leaves its product out and says why, and the rest go in', async () => {
   const {file, shelf} = await openShop();
   const csv = [
@@ -225,9 +241,11 @@ test('a faulty row leaves its product out and says why, and the rest go in', asy
     'Dobel,,,2000,,,,',
     'Koma,,,1000,,,Y,1,5',
     'Caf\uFFFD,,,-5,,,mungkin,',
+    'MINUMAN,,,,,,,',
+    'Total,,,9000,,,,',
   ].join('\n');
   const preview = await file.preview(csv);
-  expect(preview).toMatchObject({added: 1, skipped: 8, newCategories: 0});
+  expect(preview).toMatchObject({added: 1, skipped: 10, newCategories: 0});
   expect(preview.problems.map(({row, code, column}) => `${row} ${code} ${column}`.trim())).toEqual([
     '5 fraction_of_rupiah Price',
     '6 unclear_quantity Stock',
@@ -239,6 +257,8 @@ test('a faulty row leaves its product out and says why, and the rest go in', asy
     '14 not_utf8 Name',
     '14 bad_money Price',
     '14 bad_flag Track stock',
+    '15 not_a_product',
+    '16 not_a_product',
   ]);
   await file.import(csv);
   expect(await shelf()).toEqual(['Baik | 1000/1000 x- @? | 1000/1000 x- @?']);

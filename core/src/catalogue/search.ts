@@ -39,5 +39,5 @@ export function sortedByName<T extends {name: string}>(items: readonly T[]): T[]
 }
 
 /** Names that differ only in letter case or spacing are one name. */
-export const nameKey = (name: string) => name.trim().replace(/\s+/g, ' ').toLowerCase();
+export const nameKey = (name: string) => name.normalize().trim().replace(/\s+/g, ' ').toLowerCase();
 export const sameName = (a: string, b: string) => nameKey(a) === nameKey(b);

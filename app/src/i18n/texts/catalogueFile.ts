@@ -111,6 +111,10 @@ export const catalogueFileTexts = {
     '“{{value}}” is beyond the last column. Put quotation marks around a cell that holds a comma or semicolon.',
     '“{{value}}” berada di luar kolom terakhir. Apit sel yang berisi koma atau titik koma dengan tanda kutip.',
   ],
+  'import.problem.not_a_product': [
+    '“{{value}}” looks like a heading or a total. If it is a product, give it a category.',
+    '“{{value}}” tampak seperti judul atau total. Jika ini produk, isi kategorinya.',
+  ],
   'import.problem.no_name': ['The product needs a name.', 'Nama produk wajib diisi.'],
   'import.problem.no_variant_name': [
     '{{value}} has variants. Say which one this row is.',

@@ -8,9 +8,11 @@ export class Unreadable {
   constructor(readonly code: ProblemCode) {}
 }
 
-/** Takes off what keeps a spreadsheet from reading text as a number or a formula. */
+/** One line of text, less what keeps a spreadsheet from reading text as a number or a formula. */
 export const cellText = (cell = '') =>
   cell
+    .normalize()
+    .replace(/[\t\n\u00A0]/g, ' ')
     .trim()
     .replace(/^="(.*)"$/, '$1')
     .replace(/^'(?=[=+\-@]|\d+$)/, '');

@@ -75,7 +75,7 @@ function rowReader({format, delimiter, headings, columns, rows}: Table) {
   const variantId = columns.find(({field}) => field === 'variantId');
   const excelMark = delimiter === ';' ? ',' : '.';
   const hasCommas = rows.some(({cells}) =>
-    stockColumns.some(({index}) => cells[index]?.includes(',')),
+    stockColumns.some(({index}) => /,\d+\s*$/.test(cells[index] ?? '')),
   );
 
   /** Loyverse writes every quantity with three decimals. Elsewhere only weights and our own exports have so many. */
@@ -157,12 +157,20 @@ function addRow(listing: Listing, read: Cells, columns: Column[]): void {
   }
 }
 
+/** A section heading, a note or a sum among the products. */
+function isRemark({name = '', ...rest}: ProductCells, {variant, figures}: VariantRow): boolean {
+  const isSum = /^((sub|grand) ?)?(total|jumlah):?$/i.test(name);
+  if (variant || rest.id || rest.category) return false;
+  return isSum || (figures.length === 0 && Object.keys(rest).length === 0);
+}
+
 function checkVariants({product, rows, problems}: Listing): void {
   const complain = ({row}: VariantRow, code: ProblemCode) =>
     problems.push(problemAt(row, code, '', product.name));
   const [first] = rows;
   if (!first || problems.length > 0) return;
   if (!product.name) return void complain(first, 'no_name');
+  if (isRemark(product, first)) return void complain(first, 'not_a_product');
   if (rows.length > MOST_VARIANTS) return void complain(first, 'too_many_variants');
   const seen = new Set<string>();
   const named = rows.some(row => row.variant);

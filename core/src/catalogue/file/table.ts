@@ -31,6 +31,10 @@ function findHeader(text: string) {
   for (const delimiter of DELIMITERS) {
     for (const [index, headings] of parse(start, delimiter, ROWS_ABOVE_HEADER).data.entries()) {
       const columns = headings.flatMap((cell, position) => columnAt(cell, position) ?? []);
+      // A variant's name joins its options by their numbers, wherever their columns are.
+      const rank = ({field, heading}: Column) =>
+        field === 'option' ? Number(/\d/.exec(heading)) : 0;
+      columns.sort((a, b) => rank(a) - rank(b) || a.index - b.index);
       if (columns.length > 1 && columns.some(({field}) => field === 'name'))
         return {delimiter, headings, columns, headerRow: index + 1};
     }
@@ -49,6 +53,7 @@ export function* readTable(csv: string): Paced<Table> {
 
   const rows: Table['rows'] = [];
   const isHeader = (cells: string[]) => header.headings.every((cell, at) => cell === cells[at]);
+  const isBlank = (cells: string[]) => !header.columns.some(({index}) => cells[index]?.trim());
   let row = 0;
   while (rest !== '') {
     yield;
@@ -56,8 +61,7 @@ export function* readTable(csv: string): Paced<Table> {
     // A stray quotation mark swallows the rows after it, so nothing below can be trusted.
     if (errors[0]) throw new Refusal('file_bad_quote', {row: row + (errors[0].row ?? 0) + 1});
     for (const cells of data) {
-      if (++row > headerRow && cells.some(cell => cell.trim() !== '') && !isHeader(cells))
-        rows.push({row, cells});
+      if (++row > headerRow && !isBlank(cells) && !isHeader(cells)) rows.push({row, cells});
     }
     if (rows.length > CATALOGUE_FILE.rows) throw new Refusal('file_too_many_rows');
     rest = data.length < ROWS_AT_ONCE ? '' : rest.slice(meta.cursor);

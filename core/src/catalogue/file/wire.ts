@@ -33,6 +33,7 @@ export type ProblemCode =
   | 'bad_commission'
   | 'rounded_code'
   | 'extra_cells'
+  | 'not_a_product'
   | 'no_name'
   | 'no_variant_name'
   | 'repeated'

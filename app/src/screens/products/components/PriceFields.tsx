@@ -13,8 +13,7 @@ interface Props {
   levels: PriceLevel[];
 }
 
-const SIDE_BY_SIDE = 'flex-row flex-wrap items-end gap-3';
-const HALF = 'min-w-[140px] flex-1';
+const SIDE_BY_SIDE = 'flex-row flex-wrap gap-3';
 
 export function PriceFields({control, levels}: Props) {
   const t = useText();
@@ -27,7 +26,7 @@ export function PriceFields({control, levels}: Props) {
             control={control}
             name={`prices.${index}.price`}
             label={t('products.price', {level: level.name})}
-            className={HALF}
+            className="min-w-[140px] flex-1"
             money
           />
         ))}
@@ -82,7 +81,7 @@ export function OutletFields({
                 control={control}
                 name={`outlets.${row}.prices.${index}.price`}
                 label={t('products.priceAt', {level: level.name, outlet})}
-                className={HALF}
+                className="min-w-[220px] flex-1"
                 money
               />
             ))}
