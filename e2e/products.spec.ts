@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {sample} from '../tests/catalogue/importing';
+import {enterCredentials} from './drivers/auth';
 import {button, expectFigures, fill, radio, sheet, text, textbox} from './drivers/controls';
 import {
   addPriceLevel,
@@ -100,4 +101,19 @@ test("an owner imports Loyverse's export, and the product's own export changes n
   await chooseCatalogueFile(page, 'products.csv', exported);
   await expectFigures(sheet(page), {'New products': '0', Unchanged: '5'});
   await expect(button(sheet(page), 'Import')).toBeDisabled();
+});
+
+test('during the first pull a till says that it is loading, and offers nothing to scan into', async ({
+  openDevice,
+  owner,
+}) => {
+  const page = await openDevice({serviceWorkers: 'block'});
+  let release = () => {};
+  const released = new Promise<void>(resolve => (release = resolve));
+  await page.route('**/sync/pull*', route => released.then(() => route.continue()));
+  await enterCredentials(page, owner.email);
+  await expect(text(page, /^Fetching your products/)).toBeVisible();
+  await expect(page.getByRole('textbox')).toHaveCount(0);
+  release();
+  await expect(badge(page)).toHaveText('Online');
 });

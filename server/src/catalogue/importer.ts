@@ -1,4 +1,4 @@
-import {randomUUID} from 'node:crypto';
+import {randomInt, randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {
   applyImportStep,
@@ -29,6 +29,12 @@ const PAUSE_MS = 4;
 
 type Start = ImportRequest & {id: string};
 
+/** A batch with neighbouring ids rewrites a few index pages, where random ids rewrite one each. */
+function ascendingIds(): () => string {
+  let next = randomInt(2 ** 31);
+  return () => (next++).toString(16).padStart(8, '0') + randomUUID().slice(8);
+}
+
 function* batchesOf(steps: ImportStep[]): Generator<ImportStep[]> {
   let batch: ImportStep[] = [];
   let records = 0;
@@ -39,7 +45,8 @@ function* batchesOf(steps: ImportStep[]): Generator<ImportStep[]> {
     yield batch;
     [batch, records] = [[], 0];
   }
-  yield batch;
+  // Even an import with nothing to do needs a batch, to be marked as done.
+  if (batch.length > 0 || steps.length === 0) yield batch;
 }
 
 /** Imports a catalogue file in many short transactions, after its request has been answered. */
@@ -53,7 +60,7 @@ export class Importer {
     if (Buffer.byteLength(request.csv) > CATALOGUE_FILE.bytes)
       throw new ApiError(413, 'file_too_large', 'A catalogue file can be at most 30 MB.');
     const catalogue = await loadCatalogue(this.services.db, businessId);
-    return inTurns(planImport(request, catalogue, randomUUID));
+    return inTurns(planImport(request, catalogue, ascendingIds()));
   }
 
   async progress(businessId: string): Promise<ImportProgress | null> {
@@ -64,22 +71,22 @@ export class Importer {
   /** Repeating the latest import's id starts nothing. */
   async start(caller: StaffCaller, request: Start): Promise<void> {
     const {businessId} = caller;
-    // Claimed before the catalogue is read, so that two imports cannot both find a product missing.
+    const before = await this.progress(businessId);
+    if (before?.importId === request.id) return;
+    if (before?.state === 'running') throw new Refusal('import_running');
+    const {steps} = await this.plan(businessId, request);
     const claimed = await this.write(businessId, books => {
       const latest = books.get('catalogueImport', LATEST);
       if (latest?.importId === request.id) return false;
-      if (latest && this.progressOf(latest).state === 'running')
+      // The plan is stale if another import went on while the catalogue was read.
+      if (latest?.importId !== before?.importId || latest?.done !== before?.done)
         throw new Refusal('import_running');
       const begun = {id: LATEST, importId: request.id, at: this.services.now()};
-      books.put('catalogueImport', {...begun, state: 'running', done: 0, total: 0});
+      books.put('catalogueImport', {...begun, state: 'running', done: 0, total: steps.length});
       return true;
     });
     if (!claimed) return;
 
-    const {steps} = await this.plan(businessId, request).catch(async (error: unknown) => {
-      await this.giveUp(businessId, request.id);
-      throw error;
-    });
     const job = this.apply(caller, request, steps)
       .catch((err: unknown) => this.services.log.error({err}, 'catalogue import failed'))
       .finally(() => this.running.delete(job));
@@ -99,7 +106,7 @@ export class Importer {
     let state: ImportProgress['state'] = 'running';
     try {
       for (const batch of batchesOf(steps)) {
-        if (this.closing || state === 'done') return;
+        if (this.closing) return;
         done += batch.length;
         const reached: ImportProgress['state'] = done === total ? 'done' : 'running';
         await bookkeeper.change(businessId, async ({workspace}) => {
@@ -116,12 +123,9 @@ export class Importer {
         await sleep(PAUSE_MS);
       }
     } finally {
-      if (state !== 'done') await this.giveUp(businessId, request.id);
+      if (state !== 'done')
+        await this.write(businessId, books => this.note(books, request.id, {state: 'stopped'}));
     }
-  }
-
-  private giveUp(businessId: string, importId: string) {
-    return this.write(businessId, books => this.note(books, importId, {state: 'stopped'}));
   }
 
   private note(books: Books, importId: string, progress: Partial<ImportProgress>): boolean {

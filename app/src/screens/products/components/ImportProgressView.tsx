@@ -5,6 +5,7 @@ import {Banner} from '../../../components/Card';
 import {Txt} from '../../../components/Txt';
 import {useText} from '../../../i18n/useText';
 import {useLatestImportQuery} from '../../../services/catalogue';
+import {ProgressBar} from '../../sync/components/ProgressBar';
 
 const POLL_MS = 600;
 
@@ -30,13 +31,7 @@ export function ImportProgressView({importId, onRetry}: {importId: string; onRet
       <Txt look="display" className="text-center">
         {percent}%
       </Txt>
-      <View
-        role="progressbar"
-        aria-label={t('import.title')}
-        aria-valuenow={percent}
-        className="h-2 overflow-hidden rounded-full bg-chip">
-        <View className="h-2 bg-brand" style={{width: `${percent}%`}} />
-      </View>
+      <ProgressBar label={t('import.title')} percent={percent} />
       <Txt role="status" tone="muted" className="text-center">
         {t(state === 'done' ? 'import.done' : error ? 'import.lostSight' : 'import.running')}
       </Txt>
