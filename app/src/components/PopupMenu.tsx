@@ -16,7 +16,7 @@ export interface PopupMenuHandle {
   open(): void;
 }
 
-/** Three dots that open a list of actions. The screen needs a `MenuProvider` around it. */
+/** Three dots that open a list of actions. */
 export function PopupMenu({
   label,
   actions,

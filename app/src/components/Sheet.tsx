@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {KeyboardAvoidingView, Modal, Pressable, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ThemeSurface} from '../context/ThemeContext';
@@ -20,13 +20,35 @@ export interface SheetProps {
   footer?: ReactNode;
 }
 
+const openSheets: ((covered: boolean) => void)[] = [];
+
+/** Whether a later sheet lies over this one, which hides it from screen readers. */
+function useCovered(): boolean {
+  const [covered, setCovered] = useState(false);
+  useEffect(() => {
+    openSheets.at(-1)?.(true);
+    openSheets.push(setCovered);
+    return () => {
+      openSheets.splice(openSheets.indexOf(setCovered), 1);
+      openSheets.at(-1)?.(false);
+    };
+  }, []);
+  return covered;
+}
+
 /** A bottom sheet on phones and a dialog on wider screens. It is open while it is rendered. */
 export function Sheet({title, subtitle, icon, onClose, children, footer}: SheetProps) {
   const t = useText();
   const {wide} = useLayout();
   const {top, bottom} = useSafeAreaInsets();
+  const covered = useCovered();
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      aria-hidden={covered}
+      onRequestClose={onClose}>
       <ThemeSurface>
         <KeyboardAvoidingView
           behavior="padding"

@@ -1,5 +1,6 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useMemo} from 'react';
+import {MenuProvider} from 'react-native-popup-menu';
 import {useTheme} from '../context/ThemeContext';
 import {useTill} from '../context/TillContext';
 import {Shell} from '../platform/Shell';
@@ -26,7 +27,9 @@ export function TillNavigator() {
   );
   return (
     <NavigationContainer theme={theme} documentTitle={{formatter: () => business.name}}>
-      <Shell Menu={Menu} Views={ViewTabs} />
+      <MenuProvider backHandler>
+        <Shell Menu={Menu} Views={ViewTabs} />
+      </MenuProvider>
     </NavigationContainer>
   );
 }

@@ -1,7 +1,6 @@
 import {can, MINUTE_MS, type Order} from '@pos/core';
 import {useState} from 'react';
 import {View} from 'react-native';
-import {MenuProvider} from 'react-native-popup-menu';
 import {Button} from '../../components/Button';
 import type {MenuAction} from '../../components/PopupMenu';
 import {Page, Screen} from '../../components/Screen';
@@ -84,36 +83,35 @@ export function TablesScreen({navigation}: TablesProps) {
 
   return (
     <Screen title={t('view.Tables')}>
-      <MenuProvider backHandler>
-        <Page className="grow gap-3 p-4">
-          <View className="flex-row flex-wrap gap-3">
-            <Button
-              kind="tinted"
-              icon="call-merge"
-              label={t('tables.merge')}
-              onPress={() => setTask({name: 'merge'})}
-            />
-            {seats.length > 0 && setUp}
-          </View>
-          {seats.length === 0 && (
-            <Empty icon="table-furniture" message={t('tables.empty')}>
-              {setUp}
-            </Empty>
-          )}
-          <View className="-m-1.5 flex-row flex-wrap">
-            {seats.map(each => (
-              <View key={each.table.id} className="p-1.5" style={{width: `${100 / columns}%`}}>
-                <TableCard
-                  seat={each}
-                  now={now}
-                  actions={actionsFor(each)}
-                  onPress={() => open(each)}
-                />
-              </View>
-            ))}
-          </View>
-        </Page>
-      </MenuProvider>
+      <Page className="grow gap-3 p-4">
+        <View className="flex-row flex-wrap gap-3">
+          <Button
+            kind="tinted"
+            icon="call-merge"
+            label={t('tables.merge')}
+            onPress={() => setTask({name: 'merge'})}
+          />
+          {seats.length > 0 && setUp}
+        </View>
+        {seats.length === 0 && (
+          <Empty icon="table-furniture" message={t('tables.empty')}>
+            {setUp}
+          </Empty>
+        )}
+        <View className="-m-1.5 flex-row flex-wrap">
+          {seats.map(each => (
+            <View key={each.table.id} className="p-1.5" style={{width: `${100 / columns}%`}}>
+              <TableCard
+                seat={each}
+                now={now}
+                actions={actionsFor(each)}
+                onPress={() => open(each)}
+              />
+            </View>
+          ))}
+        </View>
+      </Page>
+
       {task?.name === 'merge' && <MergeSheet onClose={onClose} />}
       {seat && task?.name === 'choose' && (
         <WhichBillSheet seat={seat} onPick={openBill} onClose={onClose} />

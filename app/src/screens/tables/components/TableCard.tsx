@@ -40,9 +40,9 @@ export function TableCard({
       ];
   return (
     <View testID={`table-${table.label}`} className={`grow rounded-2xl border bg-card ${border}`}>
-      <LongPressArea onPress={onPress} onLongPress={() => menu.current?.open()}>
+      <LongPressArea onLongPress={() => menu.current?.open()}>
         {pressable => (
-          <Tappable {...pressable} className="min-h-36 grow gap-1.5 p-3">
+          <Tappable {...pressable} onPress={onPress} className="min-h-36 grow gap-1.5 p-3">
             <Txt look="figure" numberOfLines={2} className="pr-9">
               {table.label}
             </Txt>
