@@ -226,6 +226,34 @@ test('a guest who is no member is erased, from shared and twice-sold bills too, 
   expect(await till.store.fetch('contact', orderId)).toMatchObject(contactOf(DEWI));
 });
 
+test('a delivery taken without a number is found by its whole address', async () => {
+  const server = await startWatchedServer();
+  const shop = await openMarkedShop(server.url, 'senja');
+  const {till, coffee} = shop;
+  const deliver = async (name: string, address: string, phone = '') => {
+    const orderId = randomUUID();
+    const add = [noted(till, coffee, name)];
+    await till.do('order.edit', {
+      orderId,
+      terms: till.terms(),
+      contact: {name, phone, address},
+      add,
+    });
+    await payOrder(till, orderId);
+  };
+  await deliver(DEWI.mark, 'Jl. Braga 5');
+  await deliver('zqneighbour', 'Jl. Braga 55');
+  await deliver(RINA.mark, 'Jl. Braga 5', RINA.phone);
+  const id = await till.do('erasure.request', {...contactOf(DEWI), address: 'jl braga 5 '});
+  await syncCleanly(till);
+  const othersRows = () => rowsWith(server.services.db, ['zqneighbour', RINA.mark]);
+  const others = await othersRows();
+
+  await confirm(shop, id);
+  await expectGone(server, [till], needlesOf(DEWI));
+  expect(await othersRows()).toEqual(others);
+});
+
 test('an erased employee is a numbered former one, and their unsent sales still arrive', async () => {
   let server = await startWatchedServer();
   const shop = await openMarkedShop(server.url, 'senja');

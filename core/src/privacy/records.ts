@@ -21,8 +21,11 @@ export interface Tombstone {
 
 export const erasureRequestFields = z.object({name: field.label, phone: phoneField});
 
+/** Staff can add an address, to reach deliveries that were taken without a number. */
+export const tillRequestFields = erasureRequestFields.extend({address: field.note.default('')});
+
 /** A customer's wish to be erased, until staff confirm or dismiss it. */
-export interface ErasureRequest extends z.infer<typeof erasureRequestFields> {
+export interface ErasureRequest extends z.infer<typeof tillRequestFields> {
   id: string;
   outletId: string;
   source: 'till' | 'web';

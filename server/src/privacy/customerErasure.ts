@@ -43,11 +43,12 @@ export async function clearCustomer(transaction: Transaction, entry: EntryOf<'cu
 export async function eraseCustomer(
   services: Services,
   businessId: string,
-  {id, phone}: ErasureRequest,
+  request: ErasureRequest,
 ): Promise<void> {
+  const {id, phone} = request;
   await services.bookkeeper.change(businessId, async transaction => {
     if (await transaction.workspace.run(books => books.get('erasure', id))) return;
-    const {ids, keys} = await findCustomer(transaction.db, businessId, phone);
+    const {ids, keys} = await findCustomer(transaction.db, businessId, request);
     const at = services.now();
     const erasure = {id, at, ids: [id, ...ids], phoneMarks: [phoneMark(phone) ?? []].flat()};
     await clearCustomer(transaction, {type: 'customer', id, at, businessId, erasure, keys});

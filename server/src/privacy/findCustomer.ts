@@ -3,6 +3,8 @@ import {
   keyOf,
   Workspace,
   type Books,
+  type Contact,
+  type ErasureRequest,
   type Flag,
   type Kind,
   type Order,
@@ -42,7 +44,14 @@ function followLines(books: Books, orders: Order[], doubleSales: Flag[]) {
   return reached;
 }
 
-function gather(books: Books, phone: string, bills: Order[], doubleSales: Flag[]) {
+/** What no index finds, and so is read beforehand. */
+interface Leads {
+  bills: Order[];
+  doubleSales: Flag[];
+  deliveries: Contact[];
+}
+
+function gather(books: Books, phone: string, {bills, doubleSales, deliveries}: Leads) {
   const enrolled = books.children('member', phone);
   const members = [...enrolled, ...enrolled.flatMap(({id}) => books.children('member', id))];
   const memberIds = idsOf(members);
@@ -51,6 +60,7 @@ function gather(books: Books, phone: string, bills: Order[], doubleSales: Flag[]
 
   const orderIds = new Set([
     ...idsOf(books.children('contact', phone)),
+    ...idsOf(deliveries),
     ...idsOf(ofMembers('order')),
     ...idsOf(bills.filter(({terms}) => memberIds.includes(terms.memberId ?? ''))),
     ...memberSales.map(sale => sale.orderId),
@@ -97,16 +107,38 @@ function gather(books: Books, phone: string, bills: Order[], doubleSales: Flag[]
 
 export type Customer = ReturnType<typeof gather>;
 
-/** Everything that a business holds under a phone number, whether or not it is a member's. */
-export async function findCustomer(db: Db, businessId: string, phone: string): Promise<Customer> {
-  const bills = (await listLiveRecords(db, businessId, 'order')).filter(isBill);
+const wordsOf = (address: string) =>
+  address
+    .toLowerCase()
+    .match(/[\p{L}\p{N}]+/gu)
+    ?.join(' ');
+
+/** The whole address must match, and an order that has a number belongs to that number's owner. */
+async function deliveriesTo(db: Db, businessId: string, address: string): Promise<Contact[]> {
+  const wanted = wordsOf(address);
+  if (!wanted) return [];
+  const rows = await selectRecords(db, businessId)
+    .where('kind', '=', 'contact')
+    .where('parent', 'is', null)
+    .execute();
+  return rows.map(recordFrom<'contact'>).filter(contact => wordsOf(contact.address) === wanted);
+}
+
+/** Everything that a business holds about whoever made the request, member or not. */
+export async function findCustomer(
+  db: Db,
+  businessId: string,
+  {phone, address}: ErasureRequest,
+): Promise<Customer> {
   // Only its flag leads to the second sale of a line that two tills sold.
-  const doubleSales = await selectRecords(db, businessId)
+  const flags = await selectRecords(db, businessId)
     .where('kind', '=', 'flag')
     .where('key', 'like', '%:line_sold_twice')
     .execute();
-  const flags = doubleSales.map(recordFrom<'flag'>);
-  return new Workspace(recordSource(db, businessId)).run(books =>
-    gather(books, phone, bills, flags),
-  );
+  const leads = {
+    bills: (await listLiveRecords(db, businessId, 'order')).filter(isBill),
+    doubleSales: flags.map(recordFrom<'flag'>),
+    deliveries: await deliveriesTo(db, businessId, address),
+  };
+  return new Workspace(recordSource(db, businessId)).run(books => gather(books, phone, leads));
 }

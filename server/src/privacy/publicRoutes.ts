@@ -49,7 +49,14 @@ export function publicRoutes(api: Api, {db, bookkeeper, now}: Services): void {
           throw new ApiError(429, 'too_many_requests', 'Too many are waiting. Ask at the till.');
         }
         await workspace.run(books =>
-          books.put('erasureRequest', {...body, id, outletId, source: 'web', at: now()}),
+          books.put('erasureRequest', {
+            ...body,
+            address: '',
+            id,
+            outletId,
+            source: 'web',
+            at: now(),
+          }),
         );
       });
       return {reference: referenceOf(id)};

@@ -25,7 +25,7 @@ export function requestRoutes(api: Api, services: Services): void {
   }
 
   const customerBehind = async (caller: StaffCaller, id: string) =>
-    findCustomer(db, caller.businessId, (await requestFor(caller, id)).phone);
+    findCustomer(db, caller.businessId, await requestFor(caller, id));
 
   api.get('/privacy/requests', {config}, async (request): Promise<{requests: ErasureRequest[]}> => {
     const {businessId, staff} = staffCaller(request);

@@ -18,6 +18,11 @@ export const privacyRequestTexts = {
     'Ketik nomor seperti 0812 3456 7890.',
   ],
   'privacy.name': ['Name (optional)', 'Nama (opsional)'],
+  'privacy.address': ['Delivery address (optional)', 'Alamat antar (opsional)'],
+  'privacy.addressHint': [
+    'For orders that were taken without a number. Type it as it is on those orders.',
+    'Untuk pesanan yang dicatat tanpa nomor HP. Ketik persis seperti pada pesanan itu.',
+  ],
   'privacy.reference': ['Reference', 'Nomor referensi'],
   'privacy.receivedTitle': ['Request taken', 'Permintaan dicatat'],
   'privacy.receivedBody': [

@@ -1,12 +1,12 @@
 import {defineOperation} from '../../operations/defineOperation';
-import {erasureRequestFields} from '../records';
+import {tillRequestFields} from '../records';
 
 /** A customer asked at the till. The request takes the operation's id. */
 export const requestErasure = defineOperation({
   class: 'fact',
   version: 1,
   permissions: ['sell', 'seller', 'crm'],
-  schema: erasureRequestFields,
+  schema: tillRequestFields,
   effect: ({id, outletId, at, data}, books) =>
     books.put('erasureRequest', {...data, id, outletId, at, source: 'till'}),
 });

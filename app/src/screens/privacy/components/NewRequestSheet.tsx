@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {TextField} from '../../../components/Fields';
 import {FormSheet} from '../../../components/Sheet';
 import {useSubmit} from '../../../hooks/useSubmit';
 import {useText} from '../../../i18n/useText';
@@ -25,6 +26,12 @@ export function NewRequestSheet({customer, onClose}: {customer?: Customer; onClo
       )}
       onClose={onClose}>
       <RequestFields control={control} />
+      <TextField
+        control={control}
+        name="address"
+        label={t('privacy.address')}
+        hint={t('privacy.addressHint')}
+      />
     </FormSheet>
   );
 }

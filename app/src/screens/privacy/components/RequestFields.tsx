@@ -1,22 +1,22 @@
-import {erasureRequestFields, normalizePhone} from '@pos/core';
+import {tillRequestFields, normalizePhone} from '@pos/core';
 import * as z from 'zod';
 import {TextField} from '../../../components/Fields';
 import {useTypedForm} from '../../../hooks/useTypedForm';
 import {translate, useText} from '../../../i18n/useText';
 
-const schema = erasureRequestFields.extend({
+const schema = tillRequestFields.extend({
   phone: z
     .string()
     .refine(typed => normalizePhone(typed) !== null, {
       error: () => translate('privacy.phoneInvalid'),
     })
-    .pipe(erasureRequestFields.shape.phone),
+    .pipe(tillRequestFields.shape.phone),
 });
 
 export type Customer = z.input<typeof schema>;
 
 export const useRequestForm = (customer: Customer = {name: '', phone: ''}) =>
-  useTypedForm(schema, customer);
+  useTypedForm(schema, {address: '', ...customer});
 
 export function RequestFields({control}: Pick<ReturnType<typeof useRequestForm>, 'control'>) {
   const t = useText();

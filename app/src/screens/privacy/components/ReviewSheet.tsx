@@ -55,7 +55,7 @@ interface Props {
 }
 
 /** Shows what is held under the number. Nothing is handed out or erased until staff vouch for the asker. */
-export function ReviewSheet({request: {id, name, phone}, onErased, onClose}: Props) {
+export function ReviewSheet({request: {id, name, phone, address}, onErased, onClose}: Props) {
   const t = useText();
   const language = useLanguage();
   const summary = useCustomerSummaryQuery(id);
@@ -86,7 +86,7 @@ export function ReviewSheet({request: {id, name, phone}, onErased, onClose}: Pro
   return (
     <Sheet
       title={formatPhone(phone)}
-      subtitle={[name, reference].filter(Boolean).join(' · ')}
+      subtitle={[name, address, reference].filter(Boolean).join(' · ')}
       icon="account-search-outline"
       onClose={onClose}
       footer={footer}>
