@@ -4,6 +4,8 @@ import {chunks} from '../../db/chunks';
 import type {Db} from '../../db/tables';
 import {recordFrom, selectRecords} from '../../records/read';
 
+const PAGE_SIZE = 100;
+
 /** Every record of a kind, oldest day first, in pages small enough to let sales in between. */
 export async function* recordsOf<K extends Kind>(
   db: Db,
@@ -22,7 +24,8 @@ export async function* recordsOf<K extends Kind>(
       .orderBy('at')
       .orderBy('seq')
       .execute();
-    for (const keys of chunks(listed.map(row => row.key))) {
+    const keysInOrder = listed.map(row => row.key);
+    for (const keys of chunks(keysInOrder, PAGE_SIZE)) {
       const rows = await selectRecords(db, businessId).where('key', 'in', keys).execute();
       const byKey = new Map(rows.map(row => [row.key, row]));
       yield keys.flatMap(key => byKey.get(key) ?? []).map(recordFrom<K>);
