@@ -1,21 +1,14 @@
 import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {cashDifference, mustGet, paidSoFar, priceOf} from '@pos/core';
+import {cashDifference, mustGet, ONE_UNIT, paidSoFar, priceOf, stockId} from '@pos/core';
+import {sql} from 'kysely';
 import {expect, test} from 'vitest';
 import {StorageFailure} from '../../app/src/sync/deviceStore';
 import {untilItWorks} from '../../app/src/utils/untilItWorks';
 import {call, createOwner, hire} from '../support/accounts';
-import {openCafe} from '../support/cafe';
+import {engine} from '../support/testServer';
 import {TestTill} from '../support/testTill';
-
-async function cafeWithCoffee(price = 20_000) {
-  const cafe = await openCafe();
-  const coffee = await cafe.till.addProduct('Kopi Susu', price);
-  await cafe.stockUp(coffee, 10);
-  await cafe.till.openShift(100_000);
-  await cafe.till.sync();
-  return {...cafe, coffee};
-}
+import {cafeWithCoffee} from './coffeeCafe';
 
 async function sellThree(till: TestTill, coffee: Awaited<ReturnType<TestTill['addProduct']>>) {
   for (let count = 0; count < 3; count++) await till.sell([till.line(coffee)]);
@@ -74,6 +67,126 @@ test('scenario 5: a whole shift worked offline lands in that shift', async () =>
     expect(shift && cashDifference(shift)).toBe(0);
   }
   expect(await allStored('flag')).toEqual([]);
+});
+
+test('scenario 6: a refused operation is parked with its reason, and those around it land', async () => {
+  const {server, owner, till, coffee, write, allStored} = await cafeWithCoffee();
+  const cashier = await hire(server, owner);
+  await till.sync();
+  const staff = mustGet(till.store, 'staff', cashier.id);
+  const first = await till.sell([till.line(coffee)]);
+  const second = await till.do('staff.save', {id: cashier.id, changes: {role: 'seller'}});
+  const third = await till.sell([till.line(coffee)]);
+  await write(books => books.put('staff', {...staff, erased: true}));
+
+  expect(await till.sync()).toMatchObject({state: 'error', pending: 0, parked: 1});
+  expect((await allStored('sale')).map(sale => sale.id)).toEqual([first, third]);
+  await till.restart();
+  expect(till.store.queue).toMatchObject([
+    {envelope: {id: second}, status: 'parked', reason: {code: 'not_found'}},
+  ]);
+  expect(till.store.get('staff', cashier.id)?.role).toBe('cashier');
+
+  await write(books => books.put('staff', staff));
+  await till.store.retry(second);
+  expect(await till.sync()).toMatchObject({state: 'online', parked: 0});
+  expect(till.store.get('staff', cashier.id)?.role).toBe('seller');
+});
+
+test('scenario 7: a price changed during a push reaches the till, also if it dies in mid-pull', async () => {
+  const {till, coffee, anotherTill, write} = await cafeWithCoffee();
+  const office = await anotherTill();
+  const priceAtTill = () => till.line(mustGet(till.store, 'product', coffee.id)).unitPrice;
+  await till.sell([till.line(coffee)]);
+  till.network.meanwhile('/sync/push', async () => {
+    const prices = [{levelId: office.firstLevelId, price: 25_000}];
+    await office.do('product.save', {id: coffee.id, changes: {}, prices});
+    await office.sync();
+    await write(books => {
+      for (let count = 0; count < 2500; count++)
+        books.put('category', {id: randomUUID(), name: `Kategori ${count}`, hidden: false});
+    });
+  });
+  till.network.next('/sync/pull', {delayMs: 0}, 'offline');
+  expect(await till.sync()).toMatchObject({state: 'offline'});
+  expect([priceAtTill(), till.store.list('category').length]).toEqual([20_000, 0]);
+
+  await till.restart();
+  const progress: unknown[] = [];
+  till.loop.subscribe(() => progress.push(till.loop.status.progress));
+  await till.sync();
+  expect([priceAtTill(), till.store.list('category').length]).toEqual([25_000, 2500]);
+  expect(till.stockOf(coffee)).toBe(9);
+  expect(progress).toContainEqual({step: 'receiving', done: 2000, total: 2505});
+});
+
+test('scenario 8: a hanging request means offline, holds no sale up, and is tried again unprompted', async () => {
+  const {till, coffee, allStored} = await cafeWithCoffee(20_000, {timeoutMs: 1000});
+  await till.sell([till.line(coffee)]);
+  till.network.next('/sync/push', 'hang');
+  expect(await till.sync()).toMatchObject({state: 'offline', pending: 1});
+
+  till.network.next('/sync/push', 'hang');
+  let answered = false;
+  till.loop.start();
+  void till.loop.sync().then(() => (answered = true));
+  await till.sell([till.line(coffee)]);
+  expect(answered).toBe(false);
+
+  await expect
+    .poll(() => till.loop.status, {timeout: 60_000})
+    .toMatchObject({state: 'online', pending: 0});
+  await till.loop.stop();
+  expect(await allStored('sale')).toHaveLength(2);
+});
+
+test('scenario 16: a transfer moves both outlets or neither, whichever write fails', async () => {
+  const {server, till, coffee, stored} = await cafeWithCoffee();
+  const {db} = server.services;
+  const toOutletId = randomUUID();
+  await till.do('outlet.save', {id: toOutletId, changes: {name: 'Dago'}});
+  await till.sync();
+  const variantId = coffee.variants[0]?.id ?? '';
+  const lines = [{productId: coffee.id, variantId, qtyMilli: 4 * ONE_UNIT}];
+  const levels = () =>
+    Promise.all(
+      [till.outletId, toOutletId].map(
+        async id => ((await stored('stock', stockId(id, variantId)))?.qtyMilli ?? 0) / ONE_UNIT,
+      ),
+    );
+
+  till.storage.beforeWrite = () => Promise.reject(new Error('I/O error'));
+  await expect(till.do('stock.transfer', {toOutletId, lines})).rejects.toThrow(StorageFailure);
+  expect(till.stockOf(coffee)).toBe(10);
+  till.storage.beforeWrite = undefined;
+  const id = await till.do('stock.transfer', {toOutletId, lines});
+
+  const writes: [table: string, row: string][] = [
+    ['operations', `id = '${id}'`],
+    ['records', `key = 'stock/${stockId(till.outletId, variantId)}'`],
+    ['records', `key = 'stock/${stockId(toOutletId, variantId)}'`],
+    ['records', `key = 'movement/${id}:0'`],
+    ['records', `key = 'movement/${id}:0:in'`],
+  ];
+  server.services.log.level = 'silent';
+  for (const [table, row] of writes) {
+    const [fail, mend] =
+      engine === 'sqlite'
+        ? [
+            `create trigger trap before insert on ${table} when new.${row} begin select raise(abort, 'trap'); end`,
+            'drop trigger trap',
+          ]
+        : [
+            `alter table ${table} add constraint trap check (not ${row}) not valid`,
+            `alter table ${table} drop constraint trap`,
+          ];
+    await sql.raw(fail).execute(db);
+    expect(await till.sync()).toMatchObject({state: 'error', pending: 1});
+    expect([await levels(), till.stockOf(coffee)]).toEqual([[10, 0], 6]);
+    await sql.raw(mend).execute(db);
+  }
+  expect(await till.sync()).toMatchObject({state: 'online', pending: 0});
+  expect(await levels()).toEqual([6, 4]);
 });
 
 test.each([

@@ -6,8 +6,11 @@ import type {Books} from './books';
 import {defineOperation, type Operation} from './defineOperation';
 import {Refusal} from './refusal';
 
+// Listing every problem in a push of empty lines would hold the server up for many seconds.
+const FIRST_PROBLEM_ONLY: z.core.ParseContextInternal<z.core.$ZodIssue> = {abortEarly: true};
+
 export function parseOrRefuse<Schema extends z.ZodType>(schema: Schema, value: unknown) {
-  const parsed = schema.safeParse(value);
+  const parsed = schema.safeParse(value, FIRST_PROBLEM_ONLY);
   if (parsed.success) return parsed.data;
   const [issue] = parsed.error.issues;
   throw new Refusal('malformed', {
