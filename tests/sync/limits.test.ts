@@ -79,7 +79,8 @@ function unboundedIn(schema: unknown, path: string): string[] {
   const boundedBy = (...keywords: string[]) => keywords.some(keyword => keyword in schema);
   const {type} = schema as {type?: unknown};
   if (type === 'array' && !boundedBy('maxItems', 'prefixItems')) return [path];
-  if (type === 'string' && !boundedBy('maxLength', 'pattern', 'format', 'enum', 'const')) return [path];
+  if (type === 'string' && !boundedBy('maxLength', 'pattern', 'format', 'enum', 'const'))
+    return [path];
   return Object.entries(schema).flatMap(([name, part]) => unboundedIn(part, `${path}.${name}`));
 }
 

@@ -16,7 +16,8 @@ export interface Installation {
 
 const read = <T>(name: string) => JSON.parse(readFileSync(`${FIXTURES}/${name}`, 'utf8')) as T;
 
-export const installationNames = () => readdirSync(FIXTURES).filter(name => name.startsWith('installation-'));
+export const installationNames = () =>
+  readdirSync(FIXTURES).filter(name => name.startsWith('installation-'));
 export const readInstallation = (name: string) => read<Installation>(name);
 /** One operation of every kind and version that a release has made. */
 export const readOperations = () => read<Envelope[]>('operations.json');

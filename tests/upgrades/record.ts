@@ -18,17 +18,26 @@ const [name] = process.argv.slice(2);
 if (!name) throw new Error('Name the release');
 const DATA_DIR = mkdtempSync(join(tmpdir(), 'pos-fixture-'));
 const env = {DATA_DIR, PORT: '0', LOG_LEVEL: 'error'};
-const save = (file: string, value: unknown) => writeFileSync(join(FIXTURES, file), `${JSON.stringify(value, null, 2)}\n`);
+const save = (file: string, value: unknown) =>
+  writeFileSync(join(FIXTURES, file), `${JSON.stringify(value, null, 2)}\n`);
 
 function dump(file: string): string[] {
   return withSqlite(file, database => {
     const column = (query: string) => database.prepare(query).pluck().all() as string[];
-    const tables = column("select name from sqlite_master where type = 'table' and name != 'secrets' order by rowid");
+    const tables = column(
+      "select name from sqlite_master where type = 'table' and name != 'secrets' order by rowid",
+    );
     const rows = tables.flatMap(table => {
-      const values = column(`select name from pragma_table_info('${table}')`).map(name => `quote("${name}")`);
-      return column(`select 'insert into ${table} values (' || ${values.join(" || ',' || ")} || ')' from ${table}`);
+      const values = column(`select name from pragma_table_info('${table}')`).map(
+        name => `quote("${name}")`,
+      );
+      return column(
+        `select 'insert into ${table} values (' || ${values.join(" || ',' || ")} || ')' from ${table}`,
+      );
     });
-    return column('select sql from sqlite_master where sql is not null order by rowid').concat(rows);
+    return column('select sql from sqlite_master where sql is not null order by rowid').concat(
+      rows,
+    );
   });
 }
 
@@ -40,17 +49,27 @@ async function recordInstallation(): Promise<Installation> {
   const coffee = await till.addProduct('Kopi Susu', 20_000);
   const item = {productId: coffee.id, variantId: coffee.variants[0]?.id ?? ''};
   const memberId = randomUUID();
-  const sell = (cups: number) => till.sell([till.line(coffee, cups)], {terms: {memberId}, earnPer: 10_000});
+  const sell = (cups: number) =>
+    till.sell([till.line(coffee, cups)], {terms: {memberId}, earnPer: 10_000});
   await till.do('loyalty.save', {id: LOYALTY_ID, changes: {earnPer: 10_000}});
   await till.do('member.enrol', {id: memberId, name: 'Dewi', phone: '081234567890'});
   await till.do('stock.purchase', {lines: [{...item, qtyMilli: 10 * ONE_UNIT, unitCost: 8000}]});
   await till.openShift(100_000);
-  await till.do('order.edit', {orderId: randomUUID(), terms: till.terms(), add: [till.line(coffee)]});
+  await till.do('order.edit', {
+    orderId: randomUUID(),
+    terms: till.terms(),
+    add: [till.line(coffee)],
+  });
   await sell(1);
   await till.sync();
 
   await sell(2);
-  await till.do('shift.moveCash', {shiftId: till.shiftId, direction: 'out', amount: 5000, reason: 'Es batu'});
+  await till.do('shift.moveCash', {
+    shiftId: till.shiftId,
+    direction: 'out',
+    amount: 5000,
+    reason: 'Es batu',
+  });
   await server.stop();
   const {email, outletId, terminalId} = owner;
   return {

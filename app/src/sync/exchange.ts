@@ -133,7 +133,11 @@ async function pull(exchange: Exchange, resend?: Resend): Promise<{backlog: bool
       const offset = page.serverTime - store.deviceTime();
       const known = store.position.clockOffset;
       const clockOffset = Math.abs(offset - known) > CLOCK_SLACK_MS ? offset : known;
-      await store.applyPull({changes, fresh, cursor, outletId, clockOffset}, resend?.reopened);
+      const {backlog} = page;
+      await store.applyPull(
+        {changes, fresh, cursor, backlog, outletId, clockOffset},
+        resend?.reopened,
+      );
       return page;
     }
     const done = changes.length;

@@ -24,6 +24,8 @@ interface ShelfState {
   generation: number;
   cursor: string | null;
   outletId: string | null;
+  /** Older sales have yet to arrive. */
+  backlog: boolean;
   /** The server's clock less this device's. */
   clockOffset: number;
   /** Kinds from a newer release that were pulled and could not be kept. */
@@ -34,6 +36,7 @@ interface ShelfState {
 export interface Pull extends Pick<ShelfState, 'cursor' | 'outletId' | 'clockOffset'> {
   changes: PulledChange[];
   fresh: boolean;
+  backlog?: boolean;
 }
 
 type Bucket = Partial<Record<RecordKey, AnyRecord>>;
@@ -76,6 +79,7 @@ export class Shelf implements RecordSource {
       generation: 0,
       cursor: null,
       outletId: null,
+      backlog: false,
       clockOffset: 0,
       skippedKinds: [],
     };
