@@ -59,8 +59,7 @@ test('check 10: a voucher used offline on two terminals flags the second order',
   await openView(first, 'Sales');
   await expect(button(first, /Rp39\.000.*Conflict/i)).toBeVisible();
   await expect(button(first, /Rp17\.000/)).not.toContainText(/Conflict/i);
-  await openView(first, 'Home');
-  await button(first, /1 to review/).click();
+  await openView(first, 'Inbox');
   const flag = card(first, 'Voucher used twice');
   await expect(button(flag, /Arrived first.*Rp17\.000.*Till 1/)).toBeVisible();
   await expect(button(flag, /Arrived second.*Rp39\.000.*Till 2/)).toBeVisible();
@@ -121,7 +120,7 @@ test('a refused change is shown with its reason, and can be exported and discard
   await goOffline(page);
   await openView(page, 'Members');
   await button(page, /Dewi/).click();
-  await button(page, 'Edit').click();
+  await button(page, 'Edit member').click();
   await fill(sheet(page), {'Phone number': '081200000002'});
   await button(sheet(page), 'Save').click();
   await expect(badge(page)).toHaveText('Offline (1 pending)');

@@ -1,7 +1,7 @@
 import {groupThousands} from '@pos/core';
 import {useIsFocused} from '@react-navigation/native';
 import {useMemo, useSyncExternalStore} from 'react';
-import {SectionList} from 'react-native';
+import {FlatList} from 'react-native';
 import {Button} from '../../components/Button';
 import {SectionTitle} from '../../components/Card';
 import {showFailure} from '../../components/notices';
@@ -12,6 +12,8 @@ import {saveFile} from '../../platform/files';
 import {countsAs, type Queued} from '../../sync/outbox';
 import {QueuedCard} from './components/QueuedCard';
 import {StatusCard} from './components/StatusCard';
+
+type Row = Queued | {section: 'parked' | 'pending'; count: number};
 
 /** One row for each thing that the badge counts: its latest operation, or one that is held up. */
 function pendingRows(queue: readonly Queued[]): Queued[] {
@@ -38,34 +40,38 @@ function QueueList() {
   const t = useText();
   const {store} = useDevice();
   const queue = useSyncExternalStore(store.subscribe, () => store.queue);
-  const sections = useMemo(() => {
-    const parked = {
-      key: 'parked',
-      data: queue.filter(queued => queued.status === 'parked'),
-    } as const;
-    const pending = {key: 'pending', data: pendingRows(queue)} as const;
-    return [parked, pending].filter(section => section.data.length > 0);
+  const rows = useMemo(() => {
+    const sections = {
+      parked: queue.filter(queued => queued.status === 'parked'),
+      pending: pendingRows(queue),
+    };
+    return (['parked', 'pending'] as const).flatMap((section): Row[] => {
+      const count = sections[section].length;
+      return count > 0 ? [{section, count}, ...sections[section]] : [];
+    });
   }, [queue]);
   return (
-    <SectionList
-      sections={sections}
-      keyExtractor={queued => String(queued.number)}
-      stickySectionHeadersEnabled={false}
+    <FlatList
+      data={rows}
+      keyExtractor={row => ('section' in row ? row.section : String(row.number))}
       contentContainerClassName={COLUMN}
       ListHeaderComponent={<StatusCard />}
-      renderSectionHeader={({section: {key, data}}) => (
-        <SectionTitle title={t(`sync.${key}`, {count: groupThousands(data.length)})}>
-          {key === sections[0]?.key && (
-            <Button
-              kind="quiet"
-              icon="download-outline"
-              label={t('sync.export')}
-              onPress={() => exportUnsent(queue, store.today())}
-            />
-          )}
-        </SectionTitle>
-      )}
-      renderItem={({item}) => <QueuedCard queued={item} />}
+      renderItem={({item, index}) =>
+        'section' in item ? (
+          <SectionTitle title={t(`sync.${item.section}`, {count: groupThousands(item.count)})}>
+            {index === 0 && (
+              <Button
+                kind="quiet"
+                icon="download-outline"
+                label={t('sync.export')}
+                onPress={() => exportUnsent(queue, store.today())}
+              />
+            )}
+          </SectionTitle>
+        ) : (
+          <QueuedCard queued={item} />
+        )
+      }
     />
   );
 }
