@@ -3,6 +3,7 @@ import {promisify} from 'node:util';
 import {DIMENSIONS, type Overview, type Tokens} from '@pos/core';
 import {expect, test} from 'vitest';
 import {replayInvoices} from '../../bench/replayInvoices';
+import {selectRecords} from '../../server/src/records/read';
 import {seedDemo, type Demo} from '../../server/src/reports/demo/seedDemo';
 import {expectOk} from '../support/accounts';
 import {CLI} from '../support/spawnServer';
@@ -29,7 +30,9 @@ test.each(['00:00', '14:30'])('the demo at %s is a business without oddities', a
   expect((await report(owner, 'day', range)).count).toBe(5);
   expect((await report(owner, 'shift', range)).totals.total).toBe(totals[0]?.total);
   const today = await expectOk<Overview>(server.url, 'GET /overview', owner.owner);
-  expect(today.openFlags).toBe(0);
+  expect(
+    await selectRecords(server.services.db, demo.businessId).where('kind', '=', 'flag').execute(),
+  ).toEqual([]);
   expect(today.totals.orders).toBeGreaterThan(0);
 });
 

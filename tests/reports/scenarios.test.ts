@@ -3,6 +3,7 @@ import {
   addDays,
   DIMENSIONS,
   layoutOf,
+  MINUTE_MS,
   reportSheet,
   toCsv,
   type Language,
@@ -12,6 +13,8 @@ import {
 import Papa from 'papaparse';
 import {expect, test} from 'vitest';
 import {reportOnDevice} from '../../app/src/services/deviceReports';
+import {findCaller, isStaff} from '../../server/src/accounts/caller';
+import {noteContact} from '../../server/src/accounts/devices';
 import {Courier} from '../../server/src/reports/demo/courier';
 import {createOwner, expectOk, hire} from '../support/accounts';
 import {openCafe, type Cafe} from '../support/cafe';
@@ -100,7 +103,7 @@ test('17: a day across outlets is each outlet’s own day', async () => {
     {label: 'Braga', total: 30_000, previous: 20_000},
   ]);
 
-  // 23.30 in Jakarta, where it is still the 6th.
+  // It is still the 6th in Jakarta.
   server.clock.offsetMs = Date.parse('2025-01-06T23:45+07:00') - Date.now();
   expect((await overview(cafe)).outlets).toMatchObject([
     {label: 'Makassar', day: '2025-01-07', total: 50_000},
@@ -190,6 +193,18 @@ test('the further reports, read on a thread of their own', async () => {
     everSold: true,
     lowStock: {count: 1, lowest: [{label: 'Beans', outlet: 'Braga', qtyMilli: 5000}]},
   });
+});
+
+test('Home names a till that has not been heard from', async () => {
+  const cafe = await tradingCafe();
+  const {server, owner, till} = cafe;
+  const heard = {outletId: owner.outletId, terminalId: owner.terminalId, pending: 2};
+  const caller = await findCaller(server.services, till.person.sessionId);
+  if (!caller || !isStaff(caller)) throw new Error('The till is not signed in');
+  await noteContact(server.services, caller, heard);
+  expect(await overview(cafe)).toMatchObject({everSold: false, silentTills: []});
+  server.clock.offsetMs = 6 * MINUTE_MS;
+  expect((await overview(cafe)).silentTills).toMatchObject([heard]);
 });
 
 test('a bad range, an unknown type or someone else’s outlet is refused', async () => {

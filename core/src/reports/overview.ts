@@ -2,7 +2,7 @@ import type {DeviceStatus} from '../business/devices';
 import type {Outlet} from '../business/records';
 import {stockState} from '../stock/state';
 import type {StockLevel} from '../stock/records';
-import {addDays, businessDay, MINUTE_MS, type Language} from '../time';
+import {addDays, businessDay, calendarDay, MINUTE_MS, wallClock, type Language} from '../time';
 import {startRun, type Run} from './context';
 import {figuresOf, noMeasures, type Figures} from './measures';
 import {sorted} from './paging';
@@ -37,7 +37,6 @@ export type SilentTill = Pick<
 
 export interface Overview extends Today {
   everSold: boolean;
-  openFlags: number;
   silentTills: SilentTill[];
 }
 
@@ -105,6 +104,12 @@ export async function todayAt(
       before.size > 0 ? (before.get(key)?.measures.total ?? 0) : undefined,
     );
   };
+  // Past midnight and before a cut-off, the hours count on beyond 23.
+  const latestHour = Math.max(
+    ...outlets.map(outlet =>
+      wallClock(now, outlet.timeZone).diff(calendarDay(dayOf(outlet)), 'hour'),
+    ),
+  );
   const byOutlet = await bucketsOf(ROLLUP_REPORTS.outlet, run, today);
   const trading = outlets.filter(outlet => outlet.active || byOutlet.has(outlet.id));
   const rows = trading.map(outlet => {
@@ -116,7 +121,9 @@ export async function todayAt(
     yesterday: figuresOf(await salesIn(run, yesterday)),
     outlets: sorted(rows, row => row.total, 'desc'),
     tenders: await chart('payment-type'),
-    hours: await chart('hour', yesterday),
+    hours: (await chart('hour', yesterday)).map(hour =>
+      hour.value === 0 && Number(hour.key) > latestHour ? {...hour, toCome: true} : hour,
+    ),
     products: await chart('product'),
     lowStock: await lowStockOf({
       ...run,

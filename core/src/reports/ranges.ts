@@ -11,9 +11,9 @@ export type Period = (typeof PERIODS)[number];
 
 export const RANGE_PRESETS = [
   'today',
-  'yesterday',
   'last7',
   'last30',
+  'yesterday',
   'thisMonth',
   'lastMonth',
   'thisYear',
@@ -68,12 +68,15 @@ export function presetRange(preset: RangePreset, today: string): DayRange {
   }[preset];
 }
 
-export const formatRange = ({from, to}: DayRange, language: Language) =>
-  from === to
-    ? formatDay(from, language)
-    : `${formatDay(from, language)} – ${formatDay(to, language)}`;
+export function formatRange({from, to}: DayRange, language: Language): string {
+  const [first, last] = [formatDay(from, language), formatDay(to, language)];
+  if (from === to) return first;
+  return `${from.slice(0, 4) === to.slice(0, 4) ? first.slice(0, -5) : first} – ${last}`;
+}
 
-export function formatPeriod(start: string, period: Period, language: Language): string {
-  if (period === 'week') return formatRange(periodAround(start, period), language);
+/** A week is named by its days that are in the range. */
+export function formatPeriod(start: string, period: Period, range: DayRange, language: Language) {
+  if (period === 'week')
+    return formatRange(overlapOf(periodAround(start, period), range), language);
   return period === 'month' ? formatMonth(start, language) : start.slice(0, 4);
 }

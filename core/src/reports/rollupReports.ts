@@ -76,7 +76,7 @@ export const ROLLUP_REPORTS: Record<RollupType, RollupReport> = {
     cube: 'type',
     by: ['day'],
     keyOf: ({day}, {query}) => periodOf(day, query),
-    label: (start, _, {period, language}) => formatPeriod(start, period, language),
+    label: (start, _, query) => formatPeriod(start, query.period, query, query.language),
     within: (start, query) => overlapOf(periodAround(start, query.period), query),
     figures: SALES,
     chart: 'bars',

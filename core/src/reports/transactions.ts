@@ -59,7 +59,7 @@ export async function runTransactions(run: Run): Promise<ReportReply> {
       label: entry.receiptNo,
       kind: names.word(isRefund(entry) ? 'refund' : orderTypeOf(entry)),
       customer: names.member(memberOf(entry)),
-      saleId: isRefund(entry) ? entry.saleId : entry.id,
+      ...(isRefund(entry) ? {saleId: entry.saleId, refundId: entry.id} : {saleId: entry.id}),
     };
   };
   const namedInRecord = ['shift', 'variant', 'product', 'cashier', 'terminal'].includes(of ?? '');

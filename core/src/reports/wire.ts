@@ -52,6 +52,7 @@ export const COLUMNS = {
   at: 'time',
   closedAt: 'time',
   orders: 'count',
+  receipts: 'count',
   points: 'count',
   qtyMilli: 'quantity',
   purchasedMilli: 'quantity',
@@ -91,7 +92,7 @@ export type Cell = string | number | null;
 
 export const MOST_REPORT_ROWS = 100_000;
 
-const reportDay = field.day.refine(day => day >= '1900', 'must not be before 1900');
+export const reportDay = field.day.refine(day => day >= '1900', 'must not be before 1900');
 
 export const reportQuerySchema = z
   .object({
@@ -130,6 +131,7 @@ export interface ReportRow extends Partial<Record<Column, Cell>> {
   timeZone?: TimeZone;
   /** The sale whose receipt the row opens. */
   saleId?: string;
+  refundId?: string;
   /** Narrows the range or the outlets for the sales behind the row. */
   within?: Partial<DayRange> & {outlets?: string};
 }
@@ -139,6 +141,8 @@ export interface ChartPoint {
   label: string;
   value: number;
   previous?: number;
+  /** Its time has not come, so a line stops before it. */
+  toCome?: boolean;
 }
 
 export interface ReportReply {

@@ -1,7 +1,5 @@
 import {
   isReportType,
-  keyOf,
-  OPEN_FLAGS,
   REPORT_TYPES,
   reportQuerySchema,
   silentTills,
@@ -27,16 +25,6 @@ async function outletIdsFor({db}: Services, caller: StaffCaller, asked?: string)
   if (ids.some(id => !every.includes(id))) throw notFound('outlet');
   if (ids.some(id => !worksAt(caller.staff, id))) throw notAllowed();
   return ids;
-}
-
-async function countOpenFlags({db}: Services, businessId: string): Promise<number> {
-  const {count} = await db
-    .selectFrom('records')
-    .select(({fn}) => fn.countAll<number>().as('count'))
-    .where('business_id', '=', businessId)
-    .where('parent', '=', keyOf('flag', OPEN_FLAGS))
-    .executeTakeFirstOrThrow();
-  return count;
 }
 
 async function hasSold({db}: Services, businessId: string): Promise<boolean> {
@@ -86,7 +74,6 @@ export function reportRoutes(api: Api, services: Services): void {
       return {
         ...today,
         everSold: await hasSold(services, businessId),
-        openFlags: caller.staff.role === 'owner' ? await countOpenFlags(services, businessId) : 0,
         silentTills: silentTills(devices, now),
       };
     },

@@ -1,3 +1,20 @@
+import {lazy} from 'react';
 import type {ViewEntry} from '../view';
+import type {ReportScreens} from './ReportStack';
 
-export const reportViews: ViewEntry[] = [];
+declare module '../view' {
+  interface ViewScreens {
+    Reports: ReportScreens;
+  }
+}
+
+export const reportViews: ViewEntry[] = [
+  {
+    name: 'Reports',
+    title: 'view.Reports',
+    icon: 'chart-box-outline',
+    permissions: ['reports'],
+    place: 'tab',
+    component: lazy(() => import('./ReportStack')),
+  },
+];
