@@ -45,12 +45,23 @@ export function sumMeasures(all: Iterable<Measures>): Measures {
 
 export const isNothing = (measures: Measures) => MEASURES.every(name => measures[name] === 0);
 
-export function figuresOf({uncosted, uncostedNet, cost, ...measures}: Measures) {
-  const net = measures.gross - measures.discount - measures.refunds;
+export function figuresOf(measures: Measures) {
+  const {orders, returns, qtyMilli, gross, discount, refunds, fees, tax, total} = measures;
+  const {commission, cost, uncosted, uncostedNet} = measures;
+  const net = gross - discount - refunds;
   return {
-    ...measures,
+    orders,
+    returns,
+    qtyMilli,
+    gross,
+    discount,
+    refunds,
     net,
-    average: measures.orders > 0 ? Math.round(measures.total / measures.orders) : null,
+    fees,
+    tax,
+    total,
+    commission,
+    average: orders > 0 ? Math.round(total / orders) : null,
     cost: uncosted > 0 ? null : cost,
     profit: uncosted > 0 ? null : net - cost,
     /** The net sales whose cost is known, and the profit on those alone. */

@@ -27,6 +27,8 @@ export interface RollupReport {
   timeline?(query: ReportQuery, keys: string[]): string[];
   /** Its rows hold only some of the sales, or a part of each, so they make their own totals. */
   partial?: true;
+  /** It has thousands of rows, so they are ranked first and only one page is summed in full. */
+  crowded?: true;
 }
 
 const SALES = [
@@ -86,6 +88,7 @@ export const ROLLUP_REPORTS: Record<RollupType, RollupReport> = {
     cube: 'customer',
     by: ['key'],
     label: (id, names) => names.member(id),
+    crowded: true,
     figures: SALES,
     chart: 'ranking',
   },

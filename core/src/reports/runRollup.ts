@@ -24,6 +24,7 @@ export interface Bucket {
 }
 
 const LONGEST_COMPARISON_DAYS = 36_600;
+const MOST_KEYS_NAMED = 1000;
 const CHARTED = {ranking: 10, donut: 7};
 
 export const mainFigureOf = (report: RollupReport) => report.main ?? 'total';
@@ -41,7 +42,12 @@ export async function rowKeysOf(report: RollupReport, run: Run) {
   const axis = report.by.at(-1) ?? 'key';
   const rowKey = (place: Coordinates) =>
     report.keyOf?.(place, run) ?? standsFor.get(place[axis]) ?? place[axis];
-  return {rowKey, aliases};
+  /** The rollup keys behind some rows of a report that is grouped by key. */
+  const keysBehind = (rows: string[]) => [
+    ...rows,
+    ...aliases.filter(member => rows.includes(member.aliasOf ?? '')).map(member => member.id),
+  ];
+  return {rowKey, keysBehind};
 }
 
 /** The report's rows by key, added up over the scopes. */
@@ -50,10 +56,12 @@ export async function bucketsOf(
   run: Run,
   scopes: Scope[],
   measures: readonly Measure[] = MEASURES,
+  onlyRows?: string[],
 ): Promise<Map<string, Bucket>> {
-  const {rowKey} = await rowKeysOf(report, run);
+  const {rowKey, keysBehind} = await rowKeysOf(report, run);
   const {cube, by} = report;
-  const keys = report === ROLLUP_REPORTS.variant && run.query.key ? [run.query.key] : undefined;
+  const product = report === ROLLUP_REPORTS.variant && run.query.key;
+  const keys = product ? [product] : onlyRows && keysBehind(onlyRows);
   const buckets = new Map<string, Bucket>();
   for (const scope of scopes) {
     for (const group of await run.source.sum({...scope, cube, by, measures, keys})) {
@@ -105,7 +113,7 @@ export function chartOf(
 }
 
 /** The range before, its totals, and its main figure for each row that has a counterpart there. */
-async function comparison(report: RollupReport, run: Run) {
+async function comparison(report: RollupReport, run: Run, onlyRows?: string[]) {
   if (lengthOf(run.scope) > LONGEST_COMPARISON_DAYS) return null;
   const range = previousRange(run.scope);
   if (range.from < (run.source.firstDay ?? '')) return null;
@@ -114,7 +122,7 @@ async function comparison(report: RollupReport, run: Run) {
   const byDay = report === ROLLUP_REPORTS.day;
   const hasCounterparts = byDay || !report.by.includes('day');
   const buckets = hasCounterparts
-    ? await bucketsOf(report, run, scopes, report.partial ? MEASURES : [main])
+    ? await bucketsOf(report, run, scopes, report.partial ? MEASURES : [main], onlyRows)
     : undefined;
   const shift = daysBetween(run.scope.from, range.from);
   return {
@@ -128,45 +136,48 @@ async function comparison(report: RollupReport, run: Run) {
   };
 }
 
+/** The buckets that match the search, in the order asked for. */
+async function inOrder(report: RollupReport, run: Run, all: Bucket[], {sort, order}: Sorting) {
+  const {search} = run.query;
+  const byName = sort === 'label' && !runsInTime(report);
+  const valueOf = ({key, measures}: Bucket) =>
+    sort === 'label' ? key : figuresOf(measures)[sort as FigureColumn];
+  // A name costs a record, so all of them are looked up only when they decide the page.
+  if (search === '' && !byName) return sorted(all, valueOf, order);
+  const named = await run.withNames(names =>
+    all.map(bucket => ({label: labelOf(report, run, names, bucket), ...bucket})),
+  );
+  const found = named.filter(searchFor(search, ['label']));
+  return sorted(found, bucket => (byName ? bucket.label : valueOf(bucket)), order);
+}
+
 export async function runRollup(report: RollupReport, run: Run): Promise<ReportReply> {
   const {query, scope} = run;
-  const buckets = await bucketsOf(report, run, [scope]);
-  const before = await comparison(report, run);
-  const {sort, order} = sortingOf(query, usualSorting(report));
-  const inKeyOrder = sort === 'label' && runsInTime(report);
+  const sorting = sortingOf(query, usualSorting(report));
+  const main = mainFigureOf(report);
+  const pageFirst = report.crowded && sorting.sort === main && query.limit <= MOST_KEYS_NAMED;
+  const buckets = await bucketsOf(report, run, [scope], pageFirst ? [main, 'orders', 'returns'] : MEASURES);
+  const found = await inOrder(report, run, [...buckets.values()], sorting);
+  const page = pageOf(found, query);
 
-  const rowsOf = (some: Bucket[]) =>
-    run.withNames(names =>
-      some.map(bucket => {
-        const {key} = bucket;
-        const figures = figuresOf(bucket.measures);
-        const row: ReportRow = {key, label: labelOf(report, run, names, bucket)};
-        for (const figure of report.figures) row[figure] = figures[figure];
-        return Object.assign(row, {previous: before?.of(key), within: report.within?.(key, query)});
-      }),
-    );
-
-  let rows: ReportRow[];
-  let count = buckets.size;
-  // Names cost a record each, so they are looked up only for the page unless they decide it.
-  if (query.search === '' && (sort !== 'label' || inKeyOrder)) {
-    const valueOf = ({key, measures}: Bucket) =>
-      inKeyOrder ? key : figuresOf(measures)[sort as FigureColumn];
-    rows = await rowsOf(pageOf(sorted([...buckets.values()], valueOf, order), query));
-  } else {
-    const found = (await rowsOf([...buckets.values()])).filter(searchFor(query.search, ['label']));
-    rows = pageOf(
-      sorted(found, row => (inKeyOrder ? row.key : row[sort]), order),
-      query,
-    );
-    count = found.length;
-  }
+  const pageKeys = pageFirst && page.length > 0 ? page.map(({key}) => key) : undefined;
+  const whole = pageKeys ? await bucketsOf(report, run, [scope], MEASURES, pageKeys) : buckets;
+  const before = await comparison(report, run, pageKeys);
+  const rows = await run.withNames(names =>
+    page.map(bucket => {
+      const {key, measures} = whole.get(bucket.key) ?? bucket;
+      const figures = figuresOf(measures);
+      const row: ReportRow = {key, label: labelOf(report, run, names, bucket)};
+      for (const figure of report.figures) row[figure] = figures[figure];
+      return Object.assign(row, {previous: before?.of(key), within: report.within?.(key, query)});
+    }),
+  );
 
   return {
     rows,
     totals: figuresOf(report.partial ? totalOf(buckets) : await salesIn(run, [scope])),
     previous: before && {from: before.from, to: before.to, totals: before.totals},
-    chart: await chartOf(report, run, buckets, before?.of),
-    ...paging(count, query),
+    chart: await chartOf(report, run, buckets, report.timeline && before?.of),
+    ...paging(found.length, query),
   };
 }

@@ -44,7 +44,7 @@ export async function runTransactions(run: Run): Promise<ReportReply> {
   const {query, scope} = run;
   const {of, key = ''} = query;
   const report = openedReport(of);
-  const {rowKey, aliases} = await rowKeysOf(report, run);
+  const {rowKey, keysBehind} = await rowKeysOf(report, run);
   const belongs = (group: Group) => of === undefined || of === 'shift' || rowKey(group) === key;
 
   const row = (entry: Entry, names: Names): ReportRow | null => {
@@ -78,13 +78,12 @@ export async function runTransactions(run: Run): Promise<ReportReply> {
   if (!countedInRollups || query.search !== '' || sort !== 'at') return runListing(listing, run);
 
   const isKeyed = of !== undefined && report.by.join() === 'key';
-  const aliasIds = aliases.filter(member => member.aliasOf === key).map(member => member.id);
   const groups = await run.source.sum({
     ...scope,
     cube: report.cube,
     by: [...new Set<Axis>(['day', 'outletId', ...(of ? report.by : [])])],
     measures: MEASURES,
-    keys: isKeyed ? [key, ...aliasIds] : undefined,
+    keys: isKeyed ? keysBehind([key]) : undefined,
   });
   const matching = groups.filter(belongs);
 

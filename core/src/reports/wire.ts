@@ -110,7 +110,7 @@ export const reportQuerySchema = z
     sort: z.enum(Object.keys(COLUMNS) as Column[]).optional(),
     order: z.enum(['asc', 'desc']).optional(),
     offset: z.coerce.number<number>().int().min(0).default(0),
-    limit: z.coerce.number<number>().int().min(1).max(MOST_REPORT_ROWS).default(1000),
+    limit: z.coerce.number<number>().int().min(1).max(MOST_REPORT_ROWS).default(500),
   })
   .refine(({from, to}) => from <= to, {path: ['from'], message: 'must not be after `to`'})
   .refine(({of, key}) => of === undefined || key !== undefined, {
