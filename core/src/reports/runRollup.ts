@@ -156,7 +156,12 @@ export async function runRollup(report: RollupReport, run: Run): Promise<ReportR
   const sorting = sortingOf(query, usualSorting(report));
   const main = mainFigureOf(report);
   const pageFirst = report.crowded && sorting.sort === main && query.limit <= MOST_KEYS_NAMED;
-  const buckets = await bucketsOf(report, run, [scope], pageFirst ? [main, 'orders', 'returns'] : MEASURES);
+  const buckets = await bucketsOf(
+    report,
+    run,
+    [scope],
+    pageFirst ? [main, 'orders', 'returns'] : MEASURES,
+  );
   const found = await inOrder(report, run, [...buckets.values()], sorting);
   const page = pageOf(found, query);
 

@@ -1,5 +1,4 @@
 import type {Kind, Records, ReportSource, Scan} from '@pos/core';
-import {sql} from 'kysely';
 import type {Db} from '../db/tables';
 import {recordFrom, recordSource, selectRecords} from '../records/read';
 import {sumRollups} from './sumRollups';
@@ -47,9 +46,10 @@ export function sqlSource(db: Db, business: {id: string; outletIds: string[]}): 
     scan: (scan, visit) => scanRecords(db, business.id, scan, visit),
     aliases: () =>
       (aliases ??= selectRecords(db, business.id)
-        // Written out, so that both engines match it to the partial index.
-        .where(sql<boolean>`kind = 'member' and parent is null`)
+        .where('kind', '=', 'member')
+        .where('day', 'is', null)
+        .where('body', 'like', '%"aliasOf":"%')
         .execute()
-        .then(rows => rows.map(recordFrom<'member'>).filter(member => member.aliasOf !== null))),
+        .then(rows => rows.map(recordFrom<'member'>))),
   };
 }

@@ -53,8 +53,6 @@ export const reportMigrations: Record<string, Migration> = {
         // A report reads one run of the key, and rows are updated far more often than added.
         .modifyEnd(onSqlite ? sql`without rowid` : sql`with (fillfactor = 80)`)
         .execute();
-      await sql`create index records_member_aliases on records (business_id)
-        where kind = 'member' and parent is null`.execute(db);
     },
   },
 };
