@@ -18,6 +18,12 @@ export function StockScreen({navigation}: StockProps<'StockHome'>) {
   const [tab, setTab] = useState<(typeof TABS)[number]>('levels');
   // Held here so that they outlast a change of tab. They are never stored before the purchase is.
   const [costs, setCosts] = useState<Costs>({});
+  // Each save draws the pills anew, which scrolls them back to Levels.
+  const [saves, setSaves] = useState(0);
+  const showLevels = () => {
+    setTab('levels');
+    setSaves(saves + 1);
+  };
   if (products.length === 0) {
     return (
       <Screen title={t('view.Stock')}>
@@ -29,6 +35,7 @@ export function StockScreen({navigation}: StockProps<'StockHome'>) {
     <Screen title={t('view.Stock')}>
       <View className="w-full max-w-3xl self-center px-4 pt-4">
         <Chips
+          key={saves}
           label={t('view.Stock')}
           options={TABS.map(value => ({value, label: t(`stock.tab.${value}`)}))}
           value={tab}
@@ -44,7 +51,7 @@ export function StockScreen({navigation}: StockProps<'StockHome'>) {
           products={products}
           costs={costs}
           onCosts={setCosts}
-          onSaved={() => setTab('levels')}
+          onSaved={showLevels}
         />
       )}
     </Screen>
