@@ -1,7 +1,10 @@
 import {expect, test} from '@jest/globals';
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {addDays, businessDay, OUTLET_DEFAULTS} from '@pos/core';
+import {fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {App} from '../../src/App';
+import {reduxStore} from '../../src/features/store';
+import {activeClient} from '../../src/services/clients';
 
 const patiently = {timeout: 60_000};
 
@@ -39,6 +42,15 @@ test('a new owner rings up a cash sale', async () => {
   await press('Open shift');
   await type({Tendered: '50.000'});
   await press('Confirm payment');
-  await screen.findAllByLabelText(/^Print/, {}, patiently);
+  await screen.findByText('Receipt', {}, patiently);
   expect(screen.getAllByText('Rp28.000').length).toBeGreaterThan(0);
+
+  await waitFor(async () => {
+    const day = businessDay(Date.now(), OUTLET_DEFAULTS);
+    const report = await activeClient(reduxStore).request({
+      path: '/reports/day',
+      query: {from: addDays(day, -1), to: day},
+    });
+    expect(report).toMatchObject({totals: {total: 22_000}});
+  }, patiently);
 }, 900_000);
