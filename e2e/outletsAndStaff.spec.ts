@@ -216,7 +216,8 @@ test('the owner resets a password, sets the colour and deactivates someone, who 
   await saveSheet(office);
   await expect(till.getByRole('link', {name: 'Stock', exact: true})).toBeVisible();
 
-  await openSetting(office, 'Name and colour');
+  await button(office, 'Back').click();
+  await button(office, 'Name and colour').click();
   await fill(office, {'Business name': 'Kopi Fajar'});
   await radio(office, 'Teal').click();
   await look(office, 'brand');
@@ -229,6 +230,7 @@ test('the owner resets a password, sets the colour and deactivates someone, who 
   await look(till, 'password');
   await saveSheet(till);
 
+  await button(office, 'Back').click();
   await editStaff(office, 'Budi');
   await sheet(office).getByRole('switch', {name: 'Active'}).click();
   await saveSheet(office);
