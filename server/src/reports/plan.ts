@@ -1,4 +1,4 @@
-import {addDays, lengthOf, overlapOf, periodAround, type DayRange} from '@pos/core';
+import {addDays, daysIn, lengthOf, overlapOf, periodAround, type DayRange} from '@pos/core';
 import type {RollupRow} from './tables';
 
 /** A run of rollup rows, to be added or taken away. */
@@ -31,4 +31,16 @@ export function spansOf(range: DayRange): Span[] {
       spans.push({from: addDays(wanted.to, 1), to: month.to, grain: 'd', sign: -1});
   }
   return months.from <= months.to ? [...spans, {...months, grain: 'm', sign: 1}] : spans;
+}
+
+const LONGEST_LISTED_SPAN = 800;
+
+/**
+ * The span's values of `day`, or null if there are too many or none. Given a list, the database jumps
+ * to the wanted outlets on each day; given a range, it walks through the rows of all of them.
+ */
+export function listedDays(span: Span): string[] | null {
+  if (lengthOf(span) > LONGEST_LISTED_SPAN) return null;
+  const days = daysIn(span).filter(day => span.grain === 'd' || day.endsWith('-01'));
+  return days.length > 0 ? days : null;
 }

@@ -1,7 +1,7 @@
 import {noMeasures, type Axis, type Group, type Measures, type RollupQuery} from '@pos/core';
 import {sql} from 'kysely';
 import type {Db} from '../db/tables';
-import {spansOf, type Span} from './plan';
+import {listedDays, spansOf, type Span} from './plan';
 import {EVERY_OUTLET, isSummedOverOutlets} from './tables';
 
 const AXIS_COLUMNS = {day: 'day', outletId: 'outlet_id', key: 'key', part: 'part'} as const;
@@ -33,6 +33,7 @@ export async function sumRollups(
   const parts = spans.flatMap(span =>
     sharesOf(query, business.outletIds).map(({outletIds, sign}) => {
       const minus = sql.raw(sign === span.sign ? '' : '-');
+      const days = isSummedOverOutlets(cube) ? listedDays(span) : null;
       return db
         .selectFrom('rollups')
         .select(by.map(axis => sql.ref(AXIS_COLUMNS[axis]).as(axis)))
@@ -40,8 +41,7 @@ export async function sumRollups(
         .where('business_id', '=', business.id)
         .where('cube', '=', cube)
         .where('grain', '=', span.grain)
-        .where('day', '>=', span.from)
-        .where('day', '<=', span.to)
+        .where(row => (days ? row('day', 'in', days) : row.between('day', span.from, span.to)))
         .$if(outletIds !== null, rows => rows.where('outlet_id', 'in', outletIds ?? []))
         .$if(keys !== undefined, rows => rows.where('key', 'in', keys ?? []));
     }),
