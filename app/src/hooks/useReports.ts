@@ -16,6 +16,8 @@ export interface Figures<T> {
   error?: unknown;
   /** The answer is this device's own. */
   offline: boolean;
+  /** It went offline before its outlet's history had all arrived. */
+  incomplete?: boolean;
   stale: boolean;
   retry(): void;
 }
@@ -71,7 +73,14 @@ function useFigures<T, Local>(
   }, [offline, question, version]);
 
   return offline
-    ? {data: local?.data, error: local?.error, offline, stale: local?.question !== question, retry}
+    ? {
+        data: local?.data,
+        error: local?.error,
+        offline,
+        incomplete: store.position.backlog,
+        stale: local?.question !== question,
+        retry,
+      }
     : {data: online.data, error: online.error, offline, stale: !online.currentData, retry};
 }
 

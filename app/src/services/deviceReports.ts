@@ -43,7 +43,7 @@ function deviceSource(store: DeviceStore): ReportSource & {held: DayRange} {
   };
   return {
     held,
-    firstDay: held.from,
+    firstDay: store.position.backlog ? today : held.from,
     scan,
     sum: query => sumFromRecords({scan}, query),
     aliases: async () => store.list('member').filter(member => member.aliasOf !== null),

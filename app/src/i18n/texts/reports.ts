@@ -66,6 +66,10 @@ export const reportTexts = {
     'Offline: {{outlet}} as this device knows it, unsent sales included ({{range}}).',
     'Offline: {{outlet}} menurut perangkat ini, termasuk penjualan yang belum terkirim ({{range}}).',
   ],
+  'reports.incomplete': [
+    'Earlier sales were still arriving, so some are missing.',
+    'Penjualan sebelumnya belum selesai diunduh, jadi sebagian belum masuk.',
+  ],
   'reports.othersNeedConnection': [
     'Other outlets need a connection.',
     'Outlet lain perlu koneksi.',

@@ -16,7 +16,7 @@ export function Dashboard() {
   const t = useText();
   const {staff, outlet} = useTill();
   const hasProducts = useRecords('product').length > 0;
-  const {data, error, offline, retry} = useOverview();
+  const {data, error, offline, incomplete, retry} = useOverview();
 
   const isOwner = can(staff, ['manage']);
   const isNew = isOwner && !(data?.everSold ?? hasProducts);
@@ -31,6 +31,7 @@ export function Dashboard() {
             : t('home.todayEverywhere')}
         </Txt>
         {offline && <Banner accent="warning" message={t('home.offline', {outlet: outlet.name})} />}
+        {incomplete && <Banner accent="warning" message={t('reports.incomplete')} />}
         <TodayCards today={data} offline={offline} />
       </>
     );

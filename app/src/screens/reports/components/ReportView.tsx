@@ -86,7 +86,7 @@ export function ReportView({type, request, title, children}: ReportViewProps) {
   const layout = layoutOf(type, request.of);
   const {state, typed, setTyped, sortBy, turnTo} = useTableState(layout.sorting);
   const question = {type, request: {...request, ...state, language, limit: PAGE_ROWS}};
-  const {data, error, offline, stale, retry} = useReport(question);
+  const {data, error, offline, incomplete, stale, retry} = useReport(question);
   const reply = error ? undefined : data;
 
   function opener(row: ReportRow) {
@@ -119,6 +119,7 @@ export function ReportView({type, request, title, children}: ReportViewProps) {
     : formatRange(data?.covered ?? request, language);
   const offlineNote = [
     t('reports.offline', {outlet: outlet.name, range}),
+    ...(incomplete ? [t('reports.incomplete')] : []),
     ...(asked.length > 1 ? [t('reports.othersNeedConnection')] : []),
   ].join(' ');
   const before = reply?.previous ? {label: t('reports.before'), ...reply.previous} : null;
