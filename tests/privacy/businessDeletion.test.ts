@@ -1,6 +1,9 @@
 import {randomUUID} from 'node:crypto';
+import {statSync, truncateSync} from 'node:fs';
 import {join} from 'node:path';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {DAY_MS, MINUTE_MS, type Storefront} from '@pos/core';
+import Sqlite from 'better-sqlite3';
 import {sql} from 'kysely';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {askWhatWasDeleted, removeBusinessKeys} from '../../app/src/services/storeErasure';
@@ -9,6 +12,7 @@ import {dailyBackup} from '../../server/src/backup/dailyBackup';
 import {restore} from '../../server/src/backup/restore';
 import {chunks} from '../../server/src/db/chunks';
 import {finishDeletions} from '../../server/src/privacy';
+import {waitForRoomInWal} from '../../server/src/privacy/compaction';
 import {closeBusiness} from '../../server/src/privacy/purge';
 import {startAcquirer} from '../payments/localAcquirer';
 import {call, expectOk, hire, PASSWORD, type Owner} from '../support/accounts';
@@ -131,6 +135,26 @@ test('a purge that a crash cut short is finished at start-up, in tables that it 
   await expect.poll(() => second.tracesOf(['zqcrashed']), {timeout: 60_000}).toEqual([]);
   expect((await everyRow(second.services.db)).later_feature).toHaveLength(3000);
 });
+
+test.runIf(engine === 'sqlite')(
+  'a purge waits while a reader keeps a large log alive',
+  async () => {
+    const {services} = await startWatchedServer();
+    const file = services.sqliteFile ?? '';
+    const reader = new Sqlite(file, {readonly: true});
+    onTestFinished(() => void reader.close());
+    reader.exec('begin');
+    reader.prepare('select * from secrets').all();
+    await services.db.insertInto('secrets').values({name: 'later', value: ''}).execute();
+    truncateSync(`${file}-wal`, 200_000_000);
+
+    const waiting = waitForRoomInWal(services).then(() => 'went on');
+    expect(await Promise.race([waiting, sleep(200, 'waiting')])).toBe('waiting');
+    reader.exec('commit');
+    await waiting;
+    expect(statSync(`${file}-wal`).size).toBeLessThan(1_000_000);
+  },
+);
 
 test('a restore neither brings a purged business back nor revives a cancelled request', async () => {
   const first = await startWatchedServer();

@@ -1,10 +1,12 @@
 import {stat} from 'node:fs/promises';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {DAY_MS, wallClock} from '@pos/core';
 import {sql} from 'kysely';
 import type {Db, Tables} from '../db/tables';
 import type {Services} from '../services';
 
 const QUICK_TO_REWRITE_BYTES = 32_000_000;
+const LARGEST_WAL_BYTES = 128_000_000;
 const QUIET_HOUR_WIB = 3;
 
 type Step = Tables['erasure_list']['next_step'];
@@ -22,6 +24,13 @@ export async function truncateWal({db, sqliteFile}: Services): Promise<boolean> 
       await sql`pragma busy_timeout = ${sql.lit(rows[0]?.timeout ?? 0)}`.execute(connection);
     }
   });
+}
+
+/** While a backup or a report reads, the log only grows, and a large purge would fill the disk. */
+export async function waitForRoomInWal(services: Services): Promise<void> {
+  if (!services.sqliteFile) return;
+  if ((await stat(`${services.sqliteFile}-wal`)).size <= LARGEST_WAL_BYTES) return;
+  while (!(await truncateWal(services))) await sleep(500);
 }
 
 const waitingFor = (db: Db, step: Step) =>

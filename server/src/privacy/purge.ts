@@ -4,7 +4,7 @@ import {sql} from 'kysely';
 import {chunks} from '../db/chunks';
 import type {Db} from '../db/tables';
 import type {Services} from '../services';
-import {advance} from './compaction';
+import {advance, waitForRoomInWal} from './compaction';
 import {passedDeadlines} from './deadlines';
 import {addToList, saveList, type EntryOf} from './erasureList';
 
@@ -56,7 +56,10 @@ async function sweep(services: Services, businessId: string): Promise<void> {
     const step = services.settings.DATABASE_URL
       ? sql`delete from ${sql.table(name)} where ctid = any(array(select ctid ${some}))`
       : sql`delete ${some}`;
-    while ((await step.execute(services.db)).numAffectedRows) await setImmediate();
+    while ((await step.execute(services.db)).numAffectedRows) {
+      await setImmediate();
+      await waitForRoomInWal(services);
+    }
   }
 }
 
