@@ -8,7 +8,7 @@ import {advance, waitForRoomInWal} from './compaction';
 import {passedDeadlines} from './deadlines';
 import {addToList, saveList, type EntryOf} from './erasureList';
 
-const ROWS_PER_STEP = 500;
+const ROWS_PER_STEP = 200;
 
 /** The point of no return. Without these rows nobody can sign in to the business or write to it. */
 export async function closeBusiness(db: Db, entry: EntryOf<'business'>): Promise<void> {
