@@ -15,8 +15,7 @@ import {spawnServer} from '../support/spawnServer';
 import {engine, freshEnvironment} from '../support/testServer';
 import {cafeWithCoffee} from './coffeeCafe';
 
-// `npm run test:crash` sets the mode.
-const KILLS = process.env.MODE === 'long' ? 100 : 2;
+const KILLS = process.env.npm_lifecycle_event === 'test:crash' ? 100 : 2;
 const TILLS = 4;
 const PATIENCE = {timeout: 60_000, interval: 5};
 
