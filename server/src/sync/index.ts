@@ -55,7 +55,10 @@ function syncRoutes(api: Api, services: Services) {
           'The server was restored. Send the kept operations again.',
         );
       }
-      const signIns = await signInsOn(services, caller.deviceId);
+      // Most pushes are the sender's own work, and their sign-in has just been checked.
+      const signIns = operations.every(({authorId}) => authorId === caller.accountId)
+        ? new Map([[caller.accountId, 'live' as const]])
+        : await signInsOn(services, caller.deviceId);
       const sender = {...caller, signIns, restoredAt: business.restored_at};
       const results = await intake.receive(sender, operations);
       await noteContact(services, caller, request.query);
