@@ -109,9 +109,10 @@ export function withChange(draft: Draft, id: string, change: LineChange): Partia
   const extraMilli = changed.qtyMilli - savedMilli;
   const {qtyMilli: _, ...rest} = {...cart.change[id], ...change};
   const kept = extraMilli < 0 ? {...rest, qtyMilli: changed.qtyMilli} : rest;
+  const extra = {...changed, id: newId(), qtyMilli: extraMilli, origin: undefined};
   return {
     change: {...cart.change, [id]: kept},
-    ...(extraMilli > 0 && withLine(draft, {...changed, id: newId(), qtyMilli: extraMilli})),
+    ...(extraMilli > 0 && withLine(draft, extra)),
   };
 }
 

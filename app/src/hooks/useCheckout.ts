@@ -93,7 +93,6 @@ export function useCheckout(cart: CartOrder) {
     const stored = await alone(
       nextReceiptNo => [
         ...(cart.needsOrder ? saving() : []),
-        ...liveCodes.map(cancelling),
         {id: saleId, kind: 'sale.complete', data: {...sale, receiptNo: nextReceiptNo()}},
       ],
       cart.needsOrder,

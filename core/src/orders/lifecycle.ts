@@ -1,5 +1,5 @@
 import {priceOrder} from '../money';
-import {outletTopic, type Books} from '../operations/books';
+import {getAtOutlet, outletTopic, type Books} from '../operations/books';
 import type {Operation} from '../operations/defineOperation';
 import type {Order} from './records';
 import type {OrderLine, Terms} from './terms';
@@ -43,6 +43,10 @@ export const guestTopic = (orderId: string) => `order:${orderId}`;
 export const isBeingServed = ({fulfilment}: Order) =>
   fulfilment === 'pending_accept' || fulfilment === 'accepted' || fulfilment === 'ready';
 
+/** A guest's order that someone paid toward was plainly accepted, whatever another device said. */
+export const fulfilmentOncePaid = ({fulfilment}: Order) =>
+  fulfilment === 'pending_accept' || fulfilment === 'rejected' ? 'accepted' : fulfilment;
+
 /** Payment and fulfilment are tracked apart; this is the one word for both. */
 export function orderStatus({fulfilment, outcome}: Order) {
   if (outcome === 'void' && fulfilment !== 'rejected') return 'void';
@@ -53,7 +57,7 @@ export type OrderStatus = ReturnType<typeof orderStatus>;
 /** Every change to an order goes through here, which files it once it needs no more attention. */
 export function saveOrder(books: Books, {at, day}: Moment, order: Order): void {
   const done = order.outcome === 'void' || (order.outcome !== null && !isBeingServed(order));
-  const before = books.get('order', order.id);
+  const before = getAtOutlet(books, 'order', order.id, order.outletId);
   books.put('order', {...order, updatedAt: at, closedOn: done ? (order.closedOn ?? day) : null});
   if (order.fulfilment === null) return;
 

@@ -1,4 +1,4 @@
-import {mustGet, type Books, type Reader} from '../operations/books';
+import {getAtOutlet, mustGet, type Books, type Reader} from '../operations/books';
 import type {Operation} from '../operations/defineOperation';
 import {Refusal} from '../operations/refusal';
 import {derivedId, LIMITS} from '../records';
@@ -32,6 +32,12 @@ export function afterMerges(books: Reader, order: Order): Order {
       ? books.get('order', order.continuedIn)
       : undefined;
   return next ? afterMerges(books, next) : order;
+}
+
+/** Like `afterMerges`, from an id that an operation names. */
+export function currentOrder(books: Reader, outletId: string, orderId: string): Order | undefined {
+  const order = getAtOutlet(books, 'order', orderId, outletId);
+  return order && afterMerges(books, order);
 }
 
 /** A new order for lines that leave `order`. A voucher stays behind, so that it is used once. */
@@ -75,7 +81,8 @@ export function handOver(
   const trail = Object.fromEntries(
     Object.entries(to.trail).filter(([lineId]) => !arriving.has(lineId)),
   );
-  saveOrder(books, op, {...to, trail, lines: [...to.lines, ...lines], split: null});
+  const moved = lines.map(line => ({...line, origin: line.origin ?? {orderId: from.id}}));
+  saveOrder(books, op, {...to, trail, lines: [...to.lines, ...moved], split: null});
   return {
     ...from,
     trail: {...from.trail, ...Object.fromEntries(lines.map(line => [line.id, {orderId: to.id}]))},

@@ -20,6 +20,11 @@ export const lineSchema = z.object({
   note: field.note,
   tracked: z.boolean(),
   commissionRule: field.rate.nullable(),
+  /**
+   * Set once it has moved: the order that it began on, and the line whose quantity it was split
+   * from. The server may have refused the move, and a sale must still find the line.
+   */
+  origin: z.object({orderId: field.id, partOf: field.id.optional()}).optional(),
 });
 export type OrderLine = z.infer<typeof lineSchema>;
 

@@ -1,9 +1,8 @@
 import * as z from 'zod';
-import {getAtOutlet} from '../../operations/books';
 import {defineOperation} from '../../operations/defineOperation';
 import {Refusal} from '../../operations/refusal';
 import * as field from '../../records/fields';
-import {afterMerges, mergeAll, requireEditable} from '../movingLines';
+import {currentOrder, mergeAll, requireEditable} from '../movingLines';
 
 export const mergeOrders = defineOperation({
   class: 'request',
@@ -13,9 +12,9 @@ export const mergeOrders = defineOperation({
   countsAs: data => data.targetId,
   effect(op, books) {
     const current = (id: string) => {
-      const order = getAtOutlet(books, 'order', id, op.outletId);
+      const order = currentOrder(books, op.outletId, id);
       if (!order) throw new Refusal('not_found', {kind: 'order'});
-      return afterMerges(books, order);
+      return order;
     };
     const target = requireEditable(current(op.data.targetId));
     const sources = new Set(op.data.sourceIds.map(current));

@@ -1,12 +1,11 @@
 import * as z from 'zod';
-import {getAtOutlet} from '../../operations/books';
 import {defineOperation} from '../../operations/defineOperation';
 import {Refusal} from '../../operations/refusal';
 import {derivedId, LIMITS} from '../../records';
 import * as field from '../../records/fields';
 import {requireFreeTable, seat} from '../../tables/seating';
 import {saveOrder} from '../lifecycle';
-import {afterMerges, handOver, requireEditable, successorOf} from '../movingLines';
+import {currentOrder, handOver, requireEditable, successorOf} from '../movingLines';
 import type {OrderLine} from '../terms';
 
 /** Moves lines, or parts of their quantities, to a new order. That order takes the operation's id. */
@@ -25,9 +24,9 @@ export const splitOrder = defineOperation({
   }),
   countsAs: data => data.orderId,
   effect(op, books) {
-    const named = getAtOutlet(books, 'order', op.data.orderId, op.outletId);
+    const named = currentOrder(books, op.outletId, op.data.orderId);
     if (!named) throw new Refusal('not_found', {kind: 'order'});
-    const order = requireEditable(afterMerges(books, named));
+    const order = requireEditable(named);
 
     const staying = new Map(order.lines.map(line => [line.id, line]));
     const offshoots = {...order.offshoots};
@@ -39,7 +38,8 @@ export const splitOrder = defineOperation({
         staying.delete(id);
         leaving.push(line);
       } else {
-        const offshoot = {...line, id: derivedId(op.id, id), qtyMilli};
+        const origin = {orderId: order.id, partOf: id};
+        const offshoot = {...line, id: derivedId(op.id, id), qtyMilli, origin};
         staying.set(id, {...line, qtyMilli: line.qtyMilli - qtyMilli});
         offshoots[id] = [...(offshoots[id] ?? []), offshoot.id];
         leaving.push(offshoot);

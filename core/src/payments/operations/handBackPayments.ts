@@ -6,7 +6,7 @@ import {keyOf} from '../../records';
 import * as field from '../../records/fields';
 import {requireOpenShift} from '../../shifts/drawer';
 import {requirePayableOrder} from '../guards';
-import {releaseOrder} from '../orderPayments';
+import {detachPayments} from '../orderPayments';
 import {enterPayment, flagDueBack, flagPayment, settleLoosePayment} from '../postPayment';
 import {MOST_PAYMENTS} from '../records';
 
@@ -46,9 +46,6 @@ export const handBackPayments = defineOperation({
         else flagPayment(books, op, 'payment_reused', entry, orderId);
       }
     }
-    const order = getAtOutlet(books, 'order', orderId, op.outletId);
-    if (order?.outcome !== null) return;
-    const payments = order.payments.filter(payment => !paymentIds.includes(payment.id));
-    releaseOrder(books, op, {...order, payments});
+    detachPayments(books, op, orderId, paymentIds);
   },
 });

@@ -8,7 +8,9 @@ import {Refusal} from '../../operations/refusal';
 import {closeSoldLines} from '../../orders/closeSoldLines';
 import {priceOf} from '../../orders/lifecycle';
 import {lineSchema, ORDER_SOURCES, termsSchema} from '../../orders/terms';
+import {endQris} from '../../payments/dynamicQris';
 import {requirePayableOrder, requireTakeable} from '../../payments/guards';
+import {detachPayments} from '../../payments/orderPayments';
 import {flagDueBack, postSalePayments} from '../../payments/postPayment';
 import {MOST_PAYMENTS, paymentSchema, splitSchema} from '../../payments/records';
 import {paidSoFar, pointsRedeemed} from '../../payments/tendering';
@@ -95,9 +97,22 @@ function takeStock(books: Books, {id: refId, outletId, at, day, cashierId, lines
 
 function settlePayments(books: Books, op: Completion, sale: Sale) {
   postSalePayments(books, op, sale.orderId, sale.payments);
-  // A code that was paid while the till, not knowing, took another tender.
-  for (const {id, tender} of getAtOutlet(books, 'order', sale.orderId, op.outletId)?.payments ?? [])
-    if (tender === 'qris_dynamic') flagDueBack(books, op, id);
+  const order = getAtOutlet(books, 'order', sale.orderId, op.outletId);
+  if (order?.lockedBy) {
+    // A code that was paid while the till, not knowing, took another tender.
+    for (const {id, tender} of order.payments)
+      if (tender === 'qris_dynamic') flagDueBack(books, op, id);
+    // One that is still on show, perhaps on another till, would take the money twice.
+    for (const code of books.children('dynamicQris', order.id))
+      endQris(books, op, code, 'cancelled');
+  }
+  if (order?.outcome === 'merged')
+    detachPayments(
+      books,
+      op,
+      order.id,
+      sale.payments.map(({id}) => id),
+    );
   changeShift(books, op, sale.shiftId, shift => ({saleCount: shift.saleCount + 1}));
 }
 
