@@ -197,6 +197,88 @@ test('a timeout or a code for another amount leaves the cashier free to take cas
   expect((await bill.stored('sale', saleId))?.total).toBe(TOTAL);
 });
 
+test("a silent acquirer does not delay another acquirer's payment", async () => {
+  const silent = await startAcquirer({timeoutMs: 12_000});
+  const prompt = await startAcquirer({listed: {id: 'bank-cepat'}});
+  writeFileSync(silent.env.QRIS_ACQUIRERS, JSON.stringify([silent.listing, prompt.listing]));
+  const server = await startTestServer({env: silent.env});
+  for (const {stop} of [silent, prompt]) onTestFinished(stop);
+  const codeAt = async (acquirerId: string) => {
+    const bill = await openBill(server);
+    await bill.ask('PUT /payments/account', {...CREDENTIALS, acquirerId});
+    return {bill, code: (await askForCode(bill)).body};
+  };
+  const stuck = await codeAt(silent.listing.id);
+  const {bill, code} = await codeAt(prompt.listing.id);
+
+  silent.faults.hang = true;
+  const askedBefore = silent.requests.length;
+  server.clock.offsetMs += 5000;
+  await expect.poll(() => silent.requests.length, PATIENT).toBeGreaterThan(askedBefore);
+  const schedule = () =>
+    server.services.db
+      .selectFrom('qris_watches')
+      .select('next_check_at')
+      .where('code_id', '=', stuck.code.id)
+      .execute();
+  const claimed = await schedule();
+  prompt.pay(code.reference);
+  server.clock.offsetMs += 5000;
+  await expect.poll(() => statusOf(bill, code), PATIENT).toBe('paid');
+  expect(await schedule()).toEqual(claimed);
+});
+
+test("an acquirer's own paths, headers, fields and limits are followed", async () => {
+  const bill = await connected({
+    listed: {
+      paths: {
+        token: '/v2/access-token/b2b',
+        generate: '/v2/qr-mpm-generate',
+        query: '/v2/qr-mpm-query',
+        cancel: null,
+      },
+      externalId: 'reference',
+      headers: {'X-Device-Id': 'pos'},
+      extraFields: {generate: {additionalInfo: {type: 'dynamic'}}, query: {serviceCode: '17'}},
+      validityMarginSeconds: 60,
+      maxAmount: 100_000,
+    },
+  });
+  expect((await askForCode(bill)).body.error.code).toBe('qris_over_cap');
+  const {body: code} = await askForCode(bill, {amount: 100_000});
+  await bill.till.sync();
+  await bill.till.do('qris.cancel', {orderId: bill.orderId, codeId: code.id});
+  await bill.till.sync();
+  await later(bill.server, 5000);
+
+  const {requests} = bill.acquirer;
+  expect(new Set(requests.map(({path}) => path))).toEqual(
+    new Set(['/snap/v2/access-token/b2b', '/snap/v2/qr-mpm-query', '/snap/v2/qr-mpm-generate']),
+  );
+  for (const {headers} of requests) expect(headers['x-device-id']).toBe('pos');
+  expect(requests.find(({path}) => path.endsWith('generate'))).toMatchObject({
+    headers: {'x-external-id': code.reference},
+    sent: {
+      additionalInfo: {type: 'dynamic'},
+      validityPeriod: snapTimestamp(code.expiresAt + MINUTE_MS),
+    },
+  });
+  expect(requests.at(-1)?.sent).toMatchObject({
+    serviceCode: '17',
+    originalPartnerReferenceNo: code.reference,
+  });
+});
+
+test('a sale on a till that had not heard of a live code withdraws the code', async () => {
+  const bill = await connected();
+  const {body: code} = await askForCode(bill);
+  await bill.complete([{tender: 'cash', amount: TOTAL}]);
+  await bill.till.sync();
+  expect(await statusOf(bill, code)).toBe('cancelled');
+  await later(bill.server, 5000);
+  expect(bill.acquirer.codes.get(code.reference)?.status).toBe('05');
+});
+
 describe('late money', () => {
   async function expiredCode() {
     const bill = await connected();

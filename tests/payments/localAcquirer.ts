@@ -52,15 +52,18 @@ export interface AcquirerOptions {
   signing?: 'symmetric' | 'asymmetric';
   notify?: 'rsa' | 'hmac';
   timeoutMs?: number;
+  /** Further fields of its entry in the operator's list. */
+  listed?: object;
 }
 
 export type LocalAcquirer = Awaited<ReturnType<typeof startAcquirer>>;
 
 export async function startAcquirer(options: AcquirerOptions = {}) {
-  const {signing = 'symmetric', notify = 'rsa', timeoutMs} = options;
+  const {signing = 'symmetric', notify = 'rsa', timeoutMs, listed} = options;
   const codes = new Map<string, {amount: number; status: string; validUntil?: string}>();
   const tokens = new Set<string>();
   const externalIds = new Set<unknown>();
+  const requests: {path: string; headers: IncomingHttpHeaders; sent: Sent}[] = [];
   const faults = {hang: false, codeAmount: null as string | null};
 
   function answer(path: string, headers: IncomingHttpHeaders, body: string) {
@@ -77,7 +80,7 @@ export async function startAcquirer(options: AcquirerOptions = {}) {
     if (!/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\+07:00$/.test(timestamp))
       return {responseCode: '4000001'};
 
-    if (path === '/snap/v1.0/access-token/b2b') {
+    if (path.endsWith('/access-token/b2b')) {
       const known = headers['x-client-key'] === CREDENTIALS.partnerId;
       if (!known || !byMerchant(`${CREDENTIALS.partnerId}|${timestamp}`))
         return {responseCode: '4017300'};
@@ -117,6 +120,11 @@ export async function startAcquirer(options: AcquirerOptions = {}) {
 
   const server = createServer(async (request, response) => {
     const body = await text(request);
+    requests.push({
+      path: request.url ?? '',
+      headers: request.headers,
+      sent: JSON.parse(body) as Sent,
+    });
     if (faults.hang) return;
     const reply = answer(request.url ?? '', request.headers, body);
     response.writeHead(Number(reply.responseCode.slice(0, 3))).end(JSON.stringify(reply));
@@ -133,6 +141,7 @@ export async function startAcquirer(options: AcquirerOptions = {}) {
     notify: {mode: notify, ...(notify === 'rsa' && {publicKey: acquirerKeys.publicKey})},
     channelId: '95221',
     timeoutMs,
+    ...listed,
   };
   writeFileSync(listFile, JSON.stringify([listing]));
 
@@ -142,6 +151,7 @@ export async function startAcquirer(options: AcquirerOptions = {}) {
     listing,
     codes,
     tokens,
+    requests,
     faults,
     /** A guest pays, by default what the code asks. The server is not told. */
     pay(reference: string, amount?: number) {

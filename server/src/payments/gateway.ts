@@ -5,6 +5,7 @@ import type {Services} from '../services';
 import {parseEnvironment} from '../settings';
 import {readAcquirers, type Acquirer} from './acquirers';
 import type {QrisProvider} from './provider';
+import {RunningChecks} from './runningChecks';
 import {SnapProvider} from './snap/snapProvider';
 import {standInProvider} from './standIn';
 import {keyInDataDir, Vault} from './vault';
@@ -17,6 +18,7 @@ const environment = z.object({
 /** Knows the operator's acquirers, and which provider each business uses. */
 export class Gateway {
   readonly acquirers: Acquirer[];
+  readonly checks = new RunningChecks();
   private readonly vault: Vault | null;
   /** Kept for their access tokens. */
   private readonly connected = new Map<string, {sealed: string; provider: SnapProvider}>();

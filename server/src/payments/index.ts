@@ -1,6 +1,7 @@
 import type {Area} from '../area';
 import {accountRoutes} from './accountRoutes';
 import {codeRoutes} from './codeRoutes';
+import {gatewayOf} from './gateway';
 import {orderRoutes} from './orderRoutes';
 import {notifyRoutes} from './snap/notifyRoutes';
 import {staticQrisRoutes} from './staticQrisRoutes';
@@ -10,6 +11,7 @@ import {watchCodes} from './watchCodes';
 export const paymentsArea: Area = {
   migrations: paymentMigrations,
   async routes(api, services) {
+    api.addHook('onClose', () => gatewayOf(services).checks.close());
     orderRoutes(api, services);
     staticQrisRoutes(api, services);
     accountRoutes(api, services);

@@ -86,36 +86,58 @@ async function check(services: Services, watch: Watch): Promise<Partial<Watch>> 
   return {ended_at: endedAt, next_check_at: nextCheck(code, endedAt, at)};
 }
 
-async function claimAndCheck(services: Services, watch: Watch): Promise<void> {
-  const {db, log, now} = services;
-  const claim = now() + CLAIM_MS;
+/** Resolves the time until which this process has the code, or null if another was quicker. */
+async function claim({db, now}: Services, watch: Watch): Promise<number | null> {
+  const until = now() + CLAIM_MS;
   const claimed = await updateWatch(db, watch)
     .where('next_check_at', '=', watch.next_check_at)
-    .set({next_check_at: claim})
+    .set({next_check_at: until})
     .returning('code_id')
     .executeTakeFirst();
-  if (!claimed) return;
+  return claimed ? until : null;
+}
+
+async function checkClaimed(services: Services, watch: Watch, claiming: Promise<number | null>) {
   try {
+    const until = await claiming;
+    if (until === null) return;
     const schedule = await check(services, watch);
     // A notification that came meanwhile keeps its earlier time.
-    await updateWatch(db, watch).where('next_check_at', '=', claim).set(schedule).execute();
+    await updateWatch(services.db, watch)
+      .where('next_check_at', '=', until)
+      .set(schedule)
+      .execute();
   } catch (err) {
-    log.error({err}, 'could not check a QRIS code');
+    services.log.error({err}, 'could not check a QRIS code');
   }
 }
 
-/** Polls, confirms and expires codes. The schedule is in the database, so it outlives a restart. */
+/**
+ * Starts the checks that are due, which poll, confirm and expire codes. It does not wait for their
+ * answers, so a silent acquirer delays no other. The schedule is in the database, so it outlives a
+ * restart.
+ */
 export async function watchCodes(services: Services): Promise<void> {
+  const {checks} = gatewayOf(services);
   const startedAt = services.now();
   for (;;) {
+    const busy = checks.busyAcquirers();
     const due = await services.db
       .selectFrom('qris_watches')
       .selectAll()
       .where('next_check_at', '<=', startedAt)
+      .$if(busy.length > 0, query => query.where('acquirer_id', 'not in', busy))
       .orderBy('next_check_at')
       .limit(BATCH)
       .execute();
-    await Promise.all(due.map(watch => claimAndCheck(services, watch)));
+    if (checks.closed) return;
+    await Promise.all(
+      due.map(watch => {
+        const claiming = claim(services, watch);
+        checks.add(watch.acquirer_id, checkClaimed(services, watch, claiming));
+        return claiming;
+      }),
+    );
     if (due.length < BATCH) return;
   }
 }
