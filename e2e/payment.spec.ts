@@ -162,6 +162,42 @@ test('a closed shift, a mistyped amount, a scan and a double tap take nothing ex
   await expectFigures(till, {Paid: 'Rp0'});
 });
 
+test('the checkout works by keyboard, and its keys rest while a sheet is open', async ({
+  openTill,
+  backOffice,
+}) => {
+  await backOffice.addProduct('Paket Rapat', 101_200);
+  await backOffice.sync();
+  const till = await openTill();
+  const {keyboard} = till;
+  await openShift(till, '100.000');
+  await ringUp(till, 'Paket Rapat');
+  await expect(textbox(till, 'Tendered')).toBeVisible();
+  await keyboard.press('Escape');
+  await expect(textbox(till, 'Tendered')).toBeHidden();
+  await keyboard.press('F9');
+  await expect(textbox(till, 'Tendered')).toBeVisible();
+
+  await keyboard.press('F4');
+  await radio(sheet(till), 'Split equally').click();
+  for (const key of ['ArrowDown', 'F9', 'F8', 'Escape']) await keyboard.press(key);
+  await expect(till.getByRole('dialog')).toHaveCount(0);
+  await expectFigures(till, {'Amount due': 'Rp101.200'});
+
+  await splitEqually(till, 2);
+  await keyboard.press('ArrowDown');
+  await expect(radio(till, 'Card')).toBeChecked();
+  await keyboard.press('F9');
+  await expect(text(till, 'Bill 1 is paid.')).toBeVisible();
+  await keyboard.press('F9');
+  await expect(textbox(till, 'Tendered')).toBeVisible();
+  await keyboard.press('F8');
+  expect((await theSale(backOffice))?.payments).toMatchObject([
+    {bill: 0, tender: 'card', amount: 50_600},
+    {bill: 1, tender: 'cash', amount: 50_600},
+  ]);
+});
+
 test("a till takes over another's order and finishes it with points", async ({
   openTill,
   backOffice,

@@ -10,7 +10,6 @@ import {Empty} from '../../components/States';
 import {Txt} from '../../components/Txt';
 import {useCart, type CartOrder} from '../../hooks/useCart';
 import {useCheckout} from '../../hooks/useCheckout';
-import {useKeys} from '../../hooks/useKeys';
 import {useLayout} from '../../hooks/useLayout';
 import {usePrint} from '../../hooks/usePrint';
 import {useText} from '../../i18n/useText';
@@ -21,6 +20,7 @@ import {BillStep} from './components/BillStep';
 import {BillTabs} from './components/BillTabs';
 import {HandBackSheet} from './components/HandBackSheet';
 import {SplitSheet} from './components/SplitSheet';
+import {useCheckoutKeys} from './useCheckoutKeys';
 
 interface PayingProps {
   cart: CartOrder;
@@ -43,12 +43,8 @@ function Paying({cart, onSold, onLeave}: PayingProps) {
   const close = () => setOpen(null);
 
   useKeyboardScanner(() => showWarning(t('payment.scanIgnored')));
-  useKeys(({key}) => {
-    if (key === 'Escape') onLeave();
-    else if (key === 'F4' && canSplit) setOpen('split');
-    else return false;
-    return true;
-  });
+  const onSplit = canSplit ? () => setOpen('split') : undefined;
+  useCheckoutKeys({Escape: onLeave, F4: onSplit});
 
   const bill = bills[chosen] ?? bills[0];
   if (!bill) return null;
@@ -70,7 +66,7 @@ function Paying({cart, onSold, onLeave}: PayingProps) {
       bill={bill}
       billCount={bills.length}
       onDetails={wide ? undefined : () => setOpen('details')}
-      onSplit={canSplit ? () => setOpen('split') : undefined}
+      onSplit={onSplit}
     />
   );
 

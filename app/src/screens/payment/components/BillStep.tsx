@@ -9,10 +9,10 @@ import {Empty} from '../../../components/States';
 import {Txt} from '../../../components/Txt';
 import {useDevice} from '../../../context/DeviceContext';
 import type {Checkout} from '../../../hooks/useCheckout';
-import {useKeys} from '../../../hooks/useKeys';
 import {useText} from '../../../i18n/useText';
 import {useTakeOverOrderMutation} from '../../../services/payments';
 import {OpenShiftCard} from '../../shift/components/OpenShiftCard';
+import {useCheckoutKeys} from '../useCheckoutKeys';
 import {useCodeWatch} from '../useCodeWatch';
 import {LiveCode} from './LiveCode';
 import {Step} from './Step';
@@ -45,10 +45,7 @@ function Paid({checkout, bill, onComplete, ...on}: BillStepProps & {onComplete: 
   const t = useText();
   const more = checkout.due > 0;
   const goOn = more ? on.onNextBill : onComplete;
-  useKeys(({key}) => {
-    if (key === 'F9') void goOn();
-    return key === 'F9';
-  });
+  useCheckoutKeys({F9: goOn});
 
   const change = changeGiven(bill.payments);
   const byCode = !more && bill.payments.at(-1)?.tender === 'qris_dynamic';

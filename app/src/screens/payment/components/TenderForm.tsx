@@ -15,11 +15,11 @@ import {Banner, FigureRow} from '../../../components/Card';
 import {Keypad} from '../../../components/Keypad';
 import {Txt} from '../../../components/Txt';
 import type {Checkout} from '../../../hooks/useCheckout';
-import {useKeys} from '../../../hooks/useKeys';
 import {useLayout} from '../../../hooks/useLayout';
 import {useText} from '../../../i18n/useText';
 import {newId} from '../../../utils/newId';
 import {readEntry, type ChosenTender} from '../readEntry';
+import {useCheckoutKeys} from '../useCheckoutKeys';
 import {useMakeCode} from '../useMakeCode';
 import {useTenderLimits} from '../useTenderLimits';
 import {AmountBox} from './AmountBox';
@@ -100,12 +100,7 @@ export function TenderForm({checkout, bill, lapsedCode, onSold}: TenderFormProps
     else setError(t('payment.unusual'));
   }
 
-  useKeys(({key}) => {
-    if (key === 'F8') void takeCash(exact);
-    else if (key === 'F9') confirm();
-    else return false;
-    return true;
-  });
+  useCheckoutKeys({F8: () => takeCash(exact), F9: confirm});
 
   const change = changeGiven(payments ?? []);
   const rest = payments && !obstacle ? due - paying : 0;

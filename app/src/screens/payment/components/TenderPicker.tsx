@@ -2,9 +2,9 @@ import {View} from 'react-native';
 import {Icon, type IconName} from '../../../components/Icon';
 import {Tappable} from '../../../components/Tappable';
 import {Txt} from '../../../components/Txt';
-import {useKeys} from '../../../hooks/useKeys';
 import {useText} from '../../../i18n/useText';
 import type {ChosenTender} from '../readEntry';
+import {useCheckoutKeys} from '../useCheckoutKeys';
 import type {Obstacles} from '../useTenderLimits';
 
 const ICONS: Record<ChosenTender, IconName> = {
@@ -16,7 +16,6 @@ const ICONS: Record<ChosenTender, IconName> = {
   points: 'star-outline',
 };
 const TENDERS = Object.keys(ICONS) as ChosenTender[];
-const STEPS: Record<string, number> = {ArrowDown: 1, ArrowUp: -1};
 
 interface TenderPickerProps {
   value: ChosenTender;
@@ -27,11 +26,9 @@ interface TenderPickerProps {
 /** A tender that cannot be used can still be chosen, which shows why not. */
 export function TenderPicker({value, obstacles, onChange}: TenderPickerProps) {
   const t = useText();
-  useKeys(({key}) => {
-    const step = STEPS[key];
-    if (step) onChange(TENDERS.at((TENDERS.indexOf(value) + step) % TENDERS.length) ?? value);
-    return step !== undefined;
-  });
+  const move = (step: number) =>
+    onChange(TENDERS.at((TENDERS.indexOf(value) + step) % TENDERS.length) ?? value);
+  useCheckoutKeys({ArrowDown: () => move(1), ArrowUp: () => move(-1)});
   return (
     <View
       role="radiogroup"
