@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Text, type TextProps} from 'react-native';
 
 const LOOKS = {
@@ -28,6 +29,11 @@ export interface TxtProps extends TextProps {
   tone?: Tone;
 }
 
-export function Txt({look = 'body', tone = 'ink', className = '', ...props}: TxtProps) {
+export const Txt = memo(function Txt({
+  look = 'body',
+  tone = 'ink',
+  className = '',
+  ...props
+}: TxtProps) {
   return <Text className={`${LOOKS[look]} ${TONES[tone]} ${className}`} {...props} />;
-}
+});

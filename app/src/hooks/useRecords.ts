@@ -30,7 +30,9 @@ function useStored<K extends Kind, T>(
   const [loaded, setLoaded] = useState<{name: string; value: T}>();
   useEffect(() => {
     let current = true;
-    read(store, kind, name).then(value => current && setLoaded({name, value}), showFailure);
+    const show = (value: T) =>
+      setLoaded(last => (last?.name === name && last.value === value ? last : {name, value}));
+    read(store, kind, name).then(value => current && show(value), showFailure);
     return () => void (current = false);
   }, [store, kind, name, version, read]);
   return loaded?.name === name ? loaded.value : undefined;

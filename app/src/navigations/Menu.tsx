@@ -1,5 +1,6 @@
 import {expectedCash, formatRupiah, can} from '@pos/core';
 import {getFocusedRouteNameFromRoute, type NavigationState} from '@react-navigation/native';
+import {memo} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon} from '../components/Icon';
@@ -7,6 +8,7 @@ import {Tappable} from '../components/Tappable';
 import {Txt} from '../components/Txt';
 import {useTill} from '../context/TillContext';
 import {useOpenShift} from '../hooks/useOpenShift';
+import {useSteady} from '../hooks/useSteady';
 import {useText} from '../i18n/useText';
 import {AccountActions} from '../screens/auth/components/AccountActions';
 import type {ViewName} from './view';
@@ -17,13 +19,35 @@ export interface MenuProps {
   onOpen: (name: ViewName) => void;
 }
 
-/** The drawer's content. */
+function CashOnHand() {
+  const t = useText();
+  const shift = useOpenShift();
+  if (!shift) return null;
+  return (
+    <View className="flex-row items-center justify-between rounded-xl bg-black/20 px-3 py-2">
+      <Txt look="small" tone="white">
+        {t('shell.cashOnHand')}
+      </Txt>
+      <Txt look="money" tone="white">
+        {formatRupiah(expectedCash(shift))}
+      </Txt>
+    </View>
+  );
+}
+
+/** The drawer's content. It is redrawn for another view, and not for each step inside one. */
 export function Menu({state, onOpen}: MenuProps) {
+  const current = (state.routes[0] && getFocusedRouteNameFromRoute(state.routes[0])) ?? 'Home';
+  return <MenuAt current={current} onOpen={useSteady({onOpen}).onOpen} />;
+}
+
+const MenuAt = memo(function MenuAt({
+  current,
+  onOpen,
+}: {current: string} & Pick<MenuProps, 'onOpen'>) {
   const t = useText();
   const {business, outlet, staff} = useTill();
-  const shift = useOpenShift();
   const {top, bottom} = useSafeAreaInsets();
-  const current = (state.routes[0] && getFocusedRouteNameFromRoute(state.routes[0])) ?? 'Home';
   return (
     <View
       role="navigation"
@@ -45,16 +69,7 @@ export function Menu({state, onOpen}: MenuProps) {
           </View>
         </View>
         {/* A cashier counts the drawer blind, so only those who may read reports see this. */}
-        {shift && can(staff, ['reports']) && (
-          <View className="flex-row items-center justify-between rounded-xl bg-black/20 px-3 py-2">
-            <Txt look="small" tone="white">
-              {t('shell.cashOnHand')}
-            </Txt>
-            <Txt look="money" tone="white">
-              {formatRupiah(expectedCash(shift))}
-            </Txt>
-          </View>
-        )}
+        {can(staff, ['reports']) && <CashOnHand />}
       </View>
       <ScrollView contentContainerClassName="p-2">
         {useViews()
@@ -82,4 +97,4 @@ export function Menu({state, onOpen}: MenuProps) {
       </View>
     </View>
   );
-}
+});

@@ -1,6 +1,7 @@
 import {worksAt} from '@pos/core';
-import {useEffect, useMemo, useState, useSyncExternalStore} from 'react';
+import {lazy, Suspense, useEffect, useMemo, useState, useSyncExternalStore} from 'react';
 import {View} from 'react-native';
+import {Splash} from '../components/Splash';
 import {DeviceProvider, useDevice} from '../context/DeviceContext';
 import {ThemeProvider, useTheme} from '../context/ThemeContext';
 import {TillContext} from '../context/TillContext';
@@ -9,14 +10,17 @@ import {selectPersonAtTill, selectTillChoice, type Person} from '../features/ses
 import {useFinishSignOuts} from '../hooks/useFinishSignOuts';
 import {useRecord} from '../hooks/useRecords';
 import {onLinkOpened} from '../platform/links';
-import {CodeScreen} from '../screens/auth/CodeScreen';
-import {CreateBusinessScreen} from '../screens/auth/CreateBusinessScreen';
-import {EntranceScreen} from '../screens/auth/EntranceScreen';
-import {OutletPickerScreen} from '../screens/auth/OutletPickerScreen';
-import {SwitchingScreen} from '../screens/auth/SwitchingScreen';
 import {FirstSyncScreen} from '../screens/sync/FirstSyncScreen';
 import {readCodeLink, type CodeLink} from '../utils/codeLinks';
 import {TillNavigator} from './TillNavigator';
+
+// A till that is signed in starts without these.
+const doors = () => import('../screens/auth');
+const CodeScreen = lazy(async () => ({default: (await doors()).CodeScreen}));
+const CreateBusinessScreen = lazy(async () => ({default: (await doors()).CreateBusinessScreen}));
+const EntranceScreen = lazy(async () => ({default: (await doors()).EntranceScreen}));
+const OutletPickerScreen = lazy(async () => ({default: (await doors()).OutletPickerScreen}));
+const SwitchingScreen = lazy(async () => ({default: (await doors()).SwitchingScreen}));
 
 function TillGate({person}: {person: Person}) {
   const {store} = useDevice();
@@ -78,11 +82,11 @@ export function RootGate() {
         <View key={syncing.sessionId} className={door ? 'hidden' : 'flex-1'}>
           <DeviceProvider businessId={syncing.businessId} deviceId={syncing.deviceId}>
             <SignOutCourier />
-            {!door && <TillGate person={syncing} />}
+            <Suspense fallback={<Splash />}>{!door && <TillGate person={syncing} />}</Suspense>
           </DeviceProvider>
         </View>
       )}
-      {door}
+      <Suspense fallback={<Splash />}>{door}</Suspense>
     </>
   );
 }

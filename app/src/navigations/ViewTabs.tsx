@@ -1,13 +1,12 @@
 import {createBottomTabNavigator, type BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
-import {Suspense} from 'react';
 import {View} from 'react-native';
 import {Icon} from '../components/Icon';
-import {Splash} from '../components/Splash';
 import {Tappable} from '../components/Tappable';
 import {Txt} from '../components/Txt';
 import {useLayout} from '../hooks/useLayout';
 import {useText} from '../i18n/useText';
+import {ViewFrame} from './ViewFrame';
 import {useViews} from './views';
 
 const Tabs = createBottomTabNavigator();
@@ -61,7 +60,7 @@ export function ViewTabs() {
     <Tabs.Navigator
       backBehavior="history"
       screenOptions={{headerShown: false}}
-      screenLayout={({children}) => <Suspense fallback={<Splash />}>{children}</Suspense>}
+      screenLayout={({children}) => <ViewFrame>{children}</ViewFrame>}
       tabBar={props => <TabBar {...props} />}>
       {useViews().map(({name, title, component}) => (
         <Tabs.Screen key={name} name={name} component={component} options={{title: t(title)}} />

@@ -1,6 +1,3 @@
-import {pbkdf2Async} from '@noble/hashes/pbkdf2.js';
-import {sha256} from '@noble/hashes/sha2.js';
-import {bytesToHex} from '@noble/hashes/utils.js';
 import {newSecret} from './newId';
 
 export const PIN_LENGTH = 6;
@@ -8,8 +5,6 @@ const FREE_MISSES = 5;
 const FIRST_DELAY_MS = 30_000;
 // The delay trusts the device's clock, which anyone can move forward. This limit does not.
 const MOST_MISSES = 12;
-// As much as a cheap phone without a JIT does in a blink.
-const ITERATIONS = 1000;
 
 interface Vault {
   read(name: string): Promise<string | null>;
@@ -28,8 +23,7 @@ interface StoredPin {
 export type PinVerdict =
   {outcome: 'right' | 'none'} | {outcome: 'wrong' | 'blocked'; blockedUntil: number};
 
-const hashOf = async (pin: string, salt: string) =>
-  bytesToHex(await pbkdf2Async(sha256, pin, salt, {c: ITERATIONS}));
+const hashOf = async (pin: string, salt: string) => (await import('./pinHash')).pinHash(pin, salt);
 
 const nameOf = (sessionId: string) => `pin.${sessionId}`;
 

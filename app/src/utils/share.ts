@@ -9,5 +9,3 @@ export async function share(text: string): Promise<void> {
     showFailure(error);
   }
 }
-
-export {saveCsv} from './saveCsv';

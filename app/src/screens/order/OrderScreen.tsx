@@ -23,18 +23,16 @@ import {useItemEntry} from './useItemEntry';
 import {useOrderFlow} from './useOrderFlow';
 import {usePrintAfterSale} from './usePrintAfterSale';
 
-const AFTER_PAINT_MS = 100;
-
 function Counter(props: SellProps<'Order'>) {
-  const {navigation, route} = props;
   const {wide, desktop, contentWidth} = useLayout();
   const [dialog, show] = useState<Dialog | null>(null);
   const [reviewing, setReviewing] = useState(false);
+  const [soldId, setSoldId] = useState<string>();
   useCartUpkeep();
   const cart = useCart();
   const actions = useCartActions();
   const entry = useItemEntry(actions, show);
-  const flow = useOrderFlow(props, cart, entry, show);
+  const flow = useOrderFlow(props, cart, entry, show, setSoldId);
   const parts = {cart, actions, flow, show};
 
   const [shownOrderId, setShownOrderId] = useState(cart.orderId);
@@ -45,18 +43,14 @@ function Counter(props: SellProps<'Order'>) {
 
   if (dialog?.name === 'line' && !cart.lines.some(({id}) => id === dialog.lineId)) show(null);
 
-  const soldId = route.params?.soldId;
   usePrintAfterSale(soldId);
   const lastLine = cart.lines.at(-1);
   const begun = lastLine !== undefined;
   useEffect(() => {
-    if (!soldId || !begun) return;
-    // This redraws the navigator, so it waits until the new line is on screen.
-    const timer = setTimeout(() => navigation.setParams({soldId: undefined}), AFTER_PAINT_MS);
-    return () => clearTimeout(timer);
-  }, [soldId, begun, navigation]);
+    if (begun) setSoldId(undefined);
+  }, [begun]);
   const saleDone = soldId && !begun && (
-    <SaleDone saleId={soldId} onDismiss={() => navigation.setParams({soldId: undefined})} />
+    <SaleDone saleId={soldId} onDismiss={() => setSoldId(undefined)} />
   );
 
   const shortcuts: Record<string, () => unknown> = {

@@ -26,6 +26,7 @@ export function useOrderFlow(
   cart: CartOrder,
   {exclusively}: ItemEntry,
   show: ShowDialog,
+  onSold: (saleId: string | undefined) => void,
 ) {
   const dispatch = useAppDispatch();
   const openView = useOpenView();
@@ -74,9 +75,10 @@ export function useOrderFlow(
     else turnTo(destination);
   }
 
-  const {orderId, tableId} = route.params ?? {};
+  const {orderId, tableId, soldId} = route.params ?? {};
   const arrive = useEffectEvent(() => {
     navigation.setParams({orderId: undefined, tableId: undefined, soldId: undefined});
+    onSold(soldId);
     const seated = (ids: string[]) => ids.includes(tableId ?? '');
     const billId =
       orderId ?? store.list('order').find(order => isBill(order) && seated(order.tableIds))?.id;
@@ -84,8 +86,8 @@ export function useOrderFlow(
     else if (tableId) open({tableId});
   });
   useEffect(() => {
-    if (orderId || tableId) arrive();
-  }, [orderId, tableId]);
+    if (orderId || tableId || soldId) arrive();
+  }, [orderId, tableId, soldId]);
 
   const saveAndTurnTo = (destination: Destination | null, then?: () => void) =>
     exclusively(async () => {
@@ -112,8 +114,7 @@ export function useOrderFlow(
         if (!isReady()) return;
         // The Payment screen offers to open a shift, and knows which part of a split bill is next.
         if (!shift || cart.saved?.split) return navigation.navigate('Payment');
-        const soldId = await checkout.payCash();
-        if (soldId) navigation.setParams({soldId});
+        onSold((await checkout.payCash()) ?? undefined);
       }),
   });
 }

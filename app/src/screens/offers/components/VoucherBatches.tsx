@@ -10,7 +10,7 @@ import {Txt} from '../../../components/Txt';
 import {useDevice} from '../../../context/DeviceContext';
 import {useRecords} from '../../../hooks/useRecords';
 import {translate, useLanguage, useText} from '../../../i18n/useText';
-import {saveCsv} from '../../../utils/share';
+import {saveCsv} from '../../../utils/saveCsv';
 import {describeOffer} from '../describe';
 import {IssueVouchersForm} from './IssueVouchersForm';
 import {VoucherRow} from './VoucherRow';

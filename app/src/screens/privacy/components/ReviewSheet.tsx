@@ -21,7 +21,7 @@ import {
   fetchCustomerCopy,
   useCustomerSummaryQuery,
 } from '../../../services/privacy';
-import {saveCsv} from '../../../utils/share';
+import {saveCsv} from '../../../utils/saveCsv';
 import {ActionButton} from './ActionButton';
 
 function Held({summary}: {summary: CustomerSummary}) {

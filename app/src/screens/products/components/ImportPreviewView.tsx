@@ -14,7 +14,7 @@ import {Txt} from '../../../components/Txt';
 import {useOpenOutlets} from '../../../hooks/useCatalogue';
 import {translate, useLanguage, useText} from '../../../i18n/useText';
 import {SelectBox} from '../../../platform/SelectBox';
-import {saveCsv} from '../../../utils/share';
+import {saveCsv} from '../../../utils/saveCsv';
 
 const PROBLEMS_SHOWN = 20;
 const COUNTS = ['added', 'changed', 'unchanged', 'skipped', 'newCategories', 'stockSet'] as const;

@@ -8,7 +8,7 @@ import {useText} from '../../../i18n/useText';
 import {PictureSaver} from '../../../platform/PictureSaver';
 import {reportOnDevice} from '../../../services/deviceReports';
 import {reportsApi, type ReportQuestion} from '../../../services/reports';
-import {saveCsv} from '../../../utils/share';
+import {saveCsv} from '../../../utils/saveCsv';
 import {reportPicture, type PictureContent} from '../reportPicture';
 
 interface ExportProps {
