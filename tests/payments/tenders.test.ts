@@ -4,6 +4,7 @@ import {
   cashPayments,
   changeGiven,
   expectedCash,
+  LIMITS,
   LOYALTY_ID,
   mustGet,
   seal,
@@ -116,6 +117,19 @@ describe('stored sales', () => {
     ]);
   });
 
+  test('a commission or cost beyond any real sum does not hold a sale in the queue', async () => {
+    const {till, stockUp, stored} = await openCafe();
+    await till.openShift();
+    const commission = {kind: 'fixed', value: LIMITS.rupiah} as const;
+    const sand = await till.addProduct('Sand', 1, {commission});
+    await till.sync();
+    await stockUp(sand, 1, LIMITS.rupiah);
+    const saleId = await till.sell(Array.from({length: 20}, () => till.line(sand, 1_000_000)));
+    await till.sync();
+    expect(till.store.queue).toEqual([]);
+    expect((await stored('sale', saleId))?.total).toBe(20_000_000);
+  });
+
   test('a closed shift takes no payment', async () => {
     const bill = await openBill();
     const {shiftId} = bill;
@@ -146,6 +160,21 @@ describe('a partly paid order', () => {
     expect((await bill.stored('shift', shiftId))?.tenders).toEqual({cash: 0, card: 0});
     expect(await bill.stored('order', orderId)).toMatchObject({payments: [], lockedBy: null});
     expect(await bill.flagCodes()).toEqual([]);
+  });
+
+  test('can be finished after the points that it took were spent elsewhere', async () => {
+    const memberId = randomUUID();
+    const bill = await openBill(undefined, {memberId});
+    const {till} = bill;
+    await till.do('loyalty.save', {id: LOYALTY_ID, changes: {earnPer: 10_000, redeemValue: 1000}});
+    await till.do('member.enrol', {id: memberId, name: 'Dewi', phone: '62812000111'});
+    await till.do('points.adjust', {memberId, delta: 20, reason: 'Welcome'});
+    await bill.take({tender: 'points', points: 20, amount: 20_000});
+    await till.do('points.adjust', {memberId, delta: -15, reason: 'A gift'});
+    await bill.complete([{tender: 'cash', amount: 81_200}]);
+    await till.sync();
+    expect((await bill.stored('member', memberId))?.points).toBe(-15);
+    expect(await bill.flagCodes()).toEqual(['points_overspent']);
   });
 
   test('is finished by another till only after taking it over; each shift keeps its own', async () => {

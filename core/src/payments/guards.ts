@@ -38,11 +38,11 @@ export function requireTakeable(
   payments: Payment[],
 ) {
   const taken = new Set(books.get('order', orderId)?.payments.map(payment => payment.id));
-  if (payments.some(({id, tender}) => tender === 'qris_dynamic' && !taken.has(id)))
-    throw new Refusal('qris_unconfirmed');
-  const points = pointsRedeemed(payments);
-  if (points === 0) return;
+  const fresh = payments.filter(({id}) => !taken.has(id));
+  if (fresh.some(({tender}) => tender === 'qris_dynamic')) throw new Refusal('qris_unconfirmed');
+  // Points that were taken earlier stand, even if the member has spent them since.
+  if (pointsRedeemed(fresh) === 0) return;
   if (!memberId) throw new Refusal('points_need_member');
   const balance = resolveMember(books, memberId)?.points ?? 0;
-  if (points > balance) throw new Refusal('points_over_balance', {balance});
+  if (pointsRedeemed(payments) > balance) throw new Refusal('points_over_balance', {balance});
 }

@@ -2,7 +2,7 @@ import {LOYALTY_ID, pointsRedeemed, QRIS_ACCOUNT_ID, redeemablePoints, type Bill
 import {useTill} from '../../context/TillContext';
 import type {Checkout} from '../../hooks/useCheckout';
 import {useMember} from '../../hooks/useMember';
-import {useRecord} from '../../hooks/useRecords';
+import {useRecord, useRecords} from '../../hooks/useRecords';
 import {useSyncStatus} from '../../hooks/useSync';
 import type {TextKey} from '../../i18n/allTexts';
 import type {ChosenTender} from './readEntry';
@@ -17,7 +17,11 @@ export function useTenderLimits({order}: Checkout, {due}: Bill) {
   const staticQris = useRecord('staticQris', outlet.id);
   const account = useRecord('qrisAccount', QRIS_ACCOUNT_ID);
   const offline = useSyncStatus().state === 'offline';
-  const balance = (member?.points ?? 0) - pointsRedeemed(order.payments);
+  // Points leave the balance only with a sale, so those on any unfinished order are spoken for.
+  const promised = useRecords('order')
+    .filter(({terms}) => terms.memberId === order.terms.memberId)
+    .flatMap(({payments}) => payments);
+  const balance = (member?.points ?? 0) - pointsRedeemed(promised);
   const points = redeemablePoints(balance, redeemValue, due);
 
   const obstacles: Obstacles = {};

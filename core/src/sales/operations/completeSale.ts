@@ -55,7 +55,8 @@ function freeze(op: Completion): Sale {
     const shares = priced.lines[index];
     if (!shares) return [];
     const commission = commissionOn(line.commissionRule, shares.amount, line.qtyMilli);
-    return [{commission, ...line, ...shares}];
+    // Past the limit, the reports' sums would overflow and the sale could never be stored.
+    return [{commission: Math.min(commission, LIMITS.rupiah), ...line, ...shares}];
   });
   // V8 is many times slower at adding keys to a literal that begins with a spread.
   return {
@@ -74,7 +75,7 @@ function freeze(op: Completion): Sale {
   };
 }
 
-/** Returns each line's cost. */
+/** Returns each line's cost. One beyond any real sum counts as unknown. */
 function takeStock(books: Books, {id: refId, outletId, at, day, cashierId, lines}: Sale) {
   return lines.map(({productId, variantId, qtyMilli, tracked}, index) => {
     const item = {outletId, productId, variantId};
@@ -91,7 +92,8 @@ function takeStock(books: Books, {id: refId, outletId, at, day, cashierId, lines
       };
       postMovement(books, {type: 'sale', qtyMilli: -qtyMilli, ...item, ...movement});
     }
-    return unitCost === null ? null : timesQuantity(unitCost, qtyMilli);
+    const cost = unitCost === null ? null : timesQuantity(unitCost, qtyMilli);
+    return cost !== null && cost <= LIMITS.rupiah ? cost : null;
   });
 }
 
