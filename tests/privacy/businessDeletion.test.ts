@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import {statSync, truncateSync} from 'node:fs';
+import {readFileSync, statSync, truncateSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {DAY_MS, MINUTE_MS, type Storefront} from '@pos/core';
+import {DAY_MS, MINUTE_MS, phoneMark, type Storefront} from '@pos/core';
 import Sqlite from 'better-sqlite3';
 import {sql} from 'kysely';
 import {expect, onTestFinished, test, vi} from 'vitest';
@@ -13,6 +13,7 @@ import {restore} from '../../server/src/backup/restore';
 import {chunks} from '../../server/src/db/chunks';
 import {finishDeletions} from '../../server/src/privacy';
 import {waitForRoomInWal} from '../../server/src/privacy/compaction';
+import {eraseAgain} from '../../server/src/privacy/eraseAgain';
 import {closeBusiness} from '../../server/src/privacy/purge';
 import {startAcquirer} from '../payments/localAcquirer';
 import {call, expectOk, hire, PASSWORD, type Owner} from '../support/accounts';
@@ -113,6 +114,15 @@ test('only the owner, with the password, can request it, and asking again moves 
   expect((await cancelDeletion(url, owner)).status).not.toBe(200);
 });
 
+test('cancelling works from a script that calls every request JSON, with or without a body', async () => {
+  const {server, owner} = await openCafe();
+  await requestDeletion(server.url, owner);
+  const headers = {authorization: `Bearer ${owner.token}`, 'content-type': 'application/json'};
+  const send = (method: string) => fetch(`${server.url}/business/deletion`, {method, headers});
+  expect((await send('POST')).status).toBe(400);
+  expect(await (await send('DELETE')).json()).toEqual({deletionRequestedAt: null, purgeAt: null});
+});
+
 test('a purge that a crash cut short is finished at start-up, in tables that it has never heard of', async () => {
   const first = await startWatchedServer();
   const {owner} = await openMarkedShop(first.url, 'zqcrashed');
@@ -179,6 +189,31 @@ test('a restore neither brings a purged business back nor revives a cancelled re
   await later(second, 2 * DAY_MS);
   expect(await signInStatus(second.url, waiting.owner)).toBe(401);
   expect(await signInStatus(second.url, spared.owner)).toBe(200);
+});
+
+test('a purge takes its erased customers off the erasure list, on every machine', async () => {
+  const server = await startWatchedServer();
+  const {url, services} = server;
+  async function cafeThatErased(phone: string) {
+    const {owner, till} = await openCafe(server);
+    const id = await till.do('erasure.request', {name: '', phone});
+    await syncCleanly(till);
+    await expectOk(url, `POST /privacy/requests/${id}/erasure`, owner);
+    return {owner, marks: [phoneMark(phone) ?? '']};
+  }
+  const doomed = await cafeThatErased('81299887766');
+  const other = await cafeThatErased('81211223344');
+  const file = join(services.settings.DATA_DIR, 'erased.jsonl');
+  const ofAnotherMachine = readFileSync(file);
+
+  await requestDeletion(url, doomed.owner);
+  await later(server, 30 * DAY_MS);
+  expect(await server.tracesOf(doomed.marks)).toEqual([]);
+
+  writeFileSync(file, ofAnotherMachine);
+  await eraseAgain(services);
+  expect(await server.tracesOf(doomed.marks)).toEqual([]);
+  expect(await server.tracesOf(other.marks)).toContain('erased.jsonl');
 });
 
 test('a wrong clock, a 401, a server error and a server that never knew it all wipe nothing', async () => {

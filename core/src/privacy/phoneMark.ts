@@ -2,8 +2,8 @@ const SIGNIFICANT_DIGITS = 9;
 
 /**
  * A 24-bit checksum, which recognises an erased number in work that was made offline before the
- * erasure. Thousands of Indonesian numbers share each value, so the number cannot be read back.
- * Null for text with no digits.
+ * erasure. Many numbers share each value, so the number cannot be read back, but whoever knows a
+ * number can test it. Null for text with no digits.
  */
 export function phoneMark(phone: string): string | null {
   const digits = phone.replace(/\D/g, '').slice(-SIGNIFICANT_DIGITS);

@@ -48,6 +48,11 @@ export async function buildApi(
       'request',
     );
   });
+  // Scripts often call every request JSON, and Fastify would refuse those that have no body.
+  api.addHook('onRequest', async ({raw: {headers}}) => {
+    const hasBody = Number(headers['content-length']) > 0 || 'transfer-encoding' in headers;
+    if (!hasBody) delete headers['content-type'];
+  });
   prepare?.(api);
 
   await protectTransport(api, tls);

@@ -3,7 +3,15 @@ import {eraseAccount} from './accountDeletion';
 import {markDeletion} from './businessDeletion';
 import {compact} from './compaction';
 import {clearCustomer} from './customerErasure';
-import {addToList, listedKeys, listKey, readList, saveList, type ListEntry} from './erasureList';
+import {
+  addToList,
+  isCoveredByPurge,
+  listedKeys,
+  listKey,
+  readList,
+  saveList,
+  type ListEntry,
+} from './erasureList';
 import {closeBusiness, sweepClosedBusinesses} from './purge';
 
 async function repeat(services: Services, entry: ListEntry): Promise<void> {
@@ -29,7 +37,9 @@ async function repeat(services: Services, entry: ListEntry): Promise<void> {
 /** Repeats what the list beside the database holds and the database, being older, does not. */
 export async function eraseAgain(services: Services): Promise<void> {
   const known = await listedKeys(services.db);
-  const missed = (await readList(services)).filter(entry => !known.has(listKey(entry)));
+  const missed = (await readList(services)).filter(
+    entry => !known.has(listKey(entry)) && !isCoveredByPurge(entry, known),
+  );
   for (const entry of missed) await repeat(services, entry);
   await saveList(services);
   if (missed.length === 0) return;

@@ -1,11 +1,12 @@
-import {open, readFile} from 'node:fs/promises';
+import {open, readFile, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import type {Erasure, RecordKey} from '@pos/core';
+import {inScratchFolder, moveIntoPlace} from '../backup/files';
 import {chunks} from '../db/chunks';
 import type {Db, Tables} from '../db/tables';
 import type {Services} from '../services';
 
-/** Enough to repeat one decision on an older backup, with nothing that says who anyone was. */
+/** Enough to repeat one decision on an older backup: ids, dates and a customer's phone mark. */
 export type ListEntry = {at: number} & (
   | {type: 'deletion'; id: string; businessId: string; requestedAt: number | null}
   | {type: 'business'; id: string; accountIds: string[]}
@@ -40,6 +41,13 @@ export async function addToList(db: Db, entry: ListEntry): Promise<void> {
     .onConflict(conflict => conflict.doNothing())
     .execute();
 }
+
+/** A purge covers the business's erased customers, so their phone marks need not outlive it. */
+export const dropCustomersOf = (db: Db, businessId: string) =>
+  db.deleteFrom('erasure_list').where('id', 'like', `customer/${businessId}/%`).execute();
+
+export const isCoveredByPurge = (entry: ListEntry, listed: Set<string>) =>
+  entry.type === 'customer' && listed.has(`business/${entry.businessId}`);
 
 export async function findListed<Type extends 'business' | 'account'>(
   db: Db,
@@ -79,10 +87,20 @@ export async function readList(services: Services): Promise<ListEntry[]> {
     .sort((a, b) => a.at - b.at);
 }
 
-/** Adds to the file whatever the database lists and the file lacks. */
+/** An entry that is added meanwhile is lost from the file, until the next `saveList`. */
+const replaceList = (services: Services, entries: ListEntry[]) =>
+  inScratchFolder(services.settings.DATA_DIR, async folder => {
+    const file = join(folder, 'list');
+    await writeFile(file, entries.map(entry => JSON.stringify(entry)).join('\n'));
+    await moveIntoPlace(file, listFile(services));
+  });
+
+/** Adds to the file whatever the database lists and the file lacks, and drops what a purge covers. */
 export async function saveList(services: Services): Promise<void> {
-  const saved = new Set((await readList(services)).map(listKey));
-  const unsaved = [...(await listedKeys(services.db))].filter(key => !saved.has(key));
+  const entries = await readList(services);
+  const listed = await listedKeys(services.db);
+  const saved = new Set(entries.map(listKey));
+  const unsaved = [...listed].filter(key => !saved.has(key));
   for (const some of chunks(unsaved)) {
     const rows = await services.db
       .selectFrom('erasure_list')
@@ -97,4 +115,8 @@ export async function saveList(services: Services): Promise<void> {
       await file.close();
     }
   }
+  // Only now, so that the file never lacks both a customer and the purge that covers them.
+  const isNeeded = (entry: ListEntry) => !isCoveredByPurge(entry, listed);
+  if (!entries.every(isNeeded))
+    await replaceList(services, (await readList(services)).filter(isNeeded));
 }

@@ -6,7 +6,7 @@ import type {Db} from '../db/tables';
 import type {Services} from '../services';
 import {advance, waitForRoomInWal} from './compaction';
 import {passedDeadlines} from './deadlines';
-import {addToList, saveList, type EntryOf} from './erasureList';
+import {addToList, dropCustomersOf, saveList, type EntryOf} from './erasureList';
 
 const ROWS_PER_STEP = 200;
 
@@ -17,6 +17,7 @@ export async function closeBusiness(db: Db, entry: EntryOf<'business'>): Promise
   for (const some of chunks(entry.accountIds)) {
     await db.deleteFrom('accounts').where('id', 'in', some).execute();
   }
+  await dropCustomersOf(db, entry.id);
   await addToList(db, entry);
 }
 

@@ -2,7 +2,7 @@ import type {Migration} from 'kysely';
 
 declare module '../db/tables' {
   interface Tables {
-    /** Ids and dates only. It outlives the businesses that it names. */
+    /** Ids, dates and phone marks. It outlives the businesses that it names. */
     erasure_list: {
       id: string;
       at: number;
