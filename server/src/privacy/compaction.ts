@@ -1,11 +1,11 @@
 import {stat} from 'node:fs/promises';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {DAY_MS, wallClock} from '@pos/core';
+import {DAY_MS, HOUR_MS, wallClock} from '@pos/core';
 import {sql} from 'kysely';
 import type {Db, Tables} from '../db/tables';
 import type {Services} from '../services';
 
-const QUICK_TO_REWRITE_BYTES = 32_000_000;
+export const QUICK_TO_REWRITE_BYTES = 32_000_000;
 const LARGEST_WAL_BYTES = 128_000_000;
 const QUIET_HOUR_WIB = 3;
 
@@ -51,6 +51,20 @@ async function isGoodMoment(file: string, now: number, waiting: {at: number}[]) 
   );
 }
 
+const failedAt = new WeakMap<Db, number>();
+
+/** A rewrite that fails, as on a full disk, holds up sync too, so it is not tried every minute. */
+async function rewrite({db, now}: Services): Promise<boolean> {
+  if (now() - (failedAt.get(db) ?? -Infinity) < HOUR_MS) return false;
+  try {
+    await sql`vacuum`.execute(db);
+    return true;
+  } catch (error) {
+    failedAt.set(db, now());
+    throw error;
+  }
+}
+
 /**
  * Clears erased text out of the embedded database's files. Secure delete zeroes what is deleted, but
  * not the stray copies that SQLite leaves when it rearranges a page; only a rewrite removes those.
@@ -60,10 +74,8 @@ export async function compact(services: Services): Promise<void> {
   const waiting = await waitingFor(db, 'compact');
   if (waiting.length > 0) {
     if (!sqliteFile) return advance(db, waiting, null);
-    if (await isGoodMoment(sqliteFile, now(), waiting)) {
-      await sql`vacuum`.execute(db);
+    if ((await isGoodMoment(sqliteFile, now(), waiting)) && (await rewrite(services)))
       await advance(db, waiting, 'truncate');
-    }
   }
   const rewritten = await waitingFor(db, 'truncate');
   if (waiting.length + rewritten.length > 0 && (await truncateWal(services)))
