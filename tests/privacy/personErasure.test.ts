@@ -6,10 +6,11 @@ import {
   mustGet,
   referenceOf,
   REPORT_TYPES,
+  reportQuerySchema,
   type CsvCell,
   type CustomerSummary,
   type ErasureRequest,
-  type ReportReply,
+  type ReportType,
 } from '@pos/core';
 import {expect, test} from 'vitest';
 import {
@@ -21,6 +22,8 @@ import {backUp} from '../../server/src/backup/backUp';
 import {restore} from '../../server/src/backup/restore';
 import {finishDeletions} from '../../server/src/privacy';
 import {flagOverdueRequests} from '../../server/src/privacy/customerErasure';
+import {listLiveRecords} from '../../server/src/records/read';
+import {answer} from '../../server/src/reports/questions';
 import {call, expectOk, hire, hireByInvite, invite, PASSWORD, register} from '../support/accounts';
 import {openCafe} from '../support/cafe';
 import {openOutlet} from '../support/outlets';
@@ -46,11 +49,14 @@ import {keysWith, rowsWith, startWatchedServer, type WatchedServer} from './trac
 const DEWI = {mark: 'zqdewi', phone: '81299887766'};
 const RINA = {mark: 'zqrina', phone: '81211223344'};
 
-async function everyTotal({till, owner}: Shop) {
-  const range = `from=${addDays(till.store.today(), -2)}&to=${addDays(till.store.today(), 2)}`;
-  const totalsOf = async (type: string) => [
+/** Read on this thread: over HTTP, each server would first start two report threads. */
+async function everyTotal({services: {db}}: WatchedServer, {till, owner: {businessId}}: Shop) {
+  const today = till.store.today();
+  const query = reportQuerySchema.parse({from: addDays(today, -2), to: addDays(today, 2)});
+  const outletIds = (await listLiveRecords(db, businessId, 'outlet')).map(({id}) => id);
+  const totalsOf = async (type: ReportType) => [
     type,
-    (await expectOk<ReportReply>(till.url, `GET /reports/${type}?${range}`, owner)).totals,
+    (await answer(db, {businessId, outletIds, type, query})).totals,
   ];
   return Object.fromEntries(await Promise.all(REPORT_TYPES.map(totalsOf))) as object;
 }
@@ -128,16 +134,16 @@ test('an erased member is nowhere, also after a stale till pushes and after a re
 
   const requestId = await askAtTill(till, DEWI);
   const withHerInIt = await backUpNow(server);
-  const totals = await everyTotal(shop);
+  const totals = await everyTotal(server, shop);
   const rinas = await rowsWith(server.services.db, needlesOf(RINA));
   expect(await confirm(shop, requestId)).toEqual({reference: referenceOf(requestId)});
   await expectGone(server, [till], needles);
-  expect(await everyTotal(shop)).toEqual(totals);
+  expect(await everyTotal(server, shop)).toEqual(totals);
   expect(await rowsWith(server.services.db, needlesOf(RINA))).toEqual(rinas);
   expect(till.store.get('member', memberId)).toMatchObject({erased: true, points: 0});
 
   await expectGone(server, tills, needles);
-  const withStaleSales = await everyTotal(shop);
+  const withStaleSales = await everyTotal(server, shop);
   expect(withStaleSales).toMatchObject({
     day: {total: (totals as {day: {total: number}}).day.total + 60_000},
   });
@@ -145,7 +151,7 @@ test('an erased member is nowhere, also after a stale till pushes and after a re
   server = await restoreTo(server, withHerInIt, tills);
   expect(await server.tracesOf(needles)).toEqual([]);
   await expectGone(server, tills, needles);
-  expect(await everyTotal(shop)).toEqual(withStaleSales);
+  expect(await everyTotal(server, shop)).toEqual(withStaleSales);
 
   server = await restoreTo(server, beforeSheCame, tills);
   await expectGone(server, tills, needles);
@@ -207,11 +213,11 @@ test('a guest who is no member is erased, from shared and twice-sold bills too, 
   // The rival moves to another outlet, which leaves the first one's records on its disk.
   Object.assign(rival, await openOutlet(till, {name: 'Dago'}));
   await rival.sync();
-  const totals = await everyTotal(shop);
+  const totals = await everyTotal(server, shop);
   expect(await confirm(shop, id)).toEqual({reference});
   expect(await confirm(shop, id)).toEqual({reference});
   await expectGone(server, [till, rival], needlesOf(DEWI));
-  expect(await everyTotal(shop)).toEqual(totals);
+  expect(await everyTotal(server, shop)).toEqual(totals);
   expect((await till.store.fetch('sale', sharedSale))?.lines.map(line => line.note)).toEqual([
     RINA.mark,
     '',
@@ -269,7 +275,7 @@ test('an erased employee is a numbered former one, and their unsent sales still 
   const staleEdit = await till.do('staff.save', {id: budi.id, changes: {active: true}});
   await his.sell([his.line(coffee, 2)]);
   const file = await backUpNow(server);
-  const totals = await everyTotal(shop);
+  const totals = await everyTotal(server, shop);
 
   const leave = (password: string) =>
     call(url, 'POST /account/deletion', {token: budi.token, body: {password}});
@@ -278,7 +284,7 @@ test('an erased employee is a numbered former one, and their unsent sales still 
   expect((await till.sync()).parked).toBe(1);
   await till.store.discard(staleEdit);
   await expectGone(server, [till], needles);
-  expect(await everyTotal(shop)).toEqual(totals);
+  expect(await everyTotal(server, shop)).toEqual(totals);
   expect(till.store.get('staff', budi.id)).toMatchObject({
     name: 'Former employee 1',
     active: false,
@@ -290,13 +296,13 @@ test('an erased employee is a numbered former one, and their unsent sales still 
   expect(keysWith(his.storage, needles)).toEqual([]);
   await his.signInAs(owner.email);
   await expectGone(server, [till, his], needles);
-  const withHisLastSale = await everyTotal(shop);
+  const withHisLastSale = await everyTotal(server, shop);
   expect(withHisLastSale).toMatchObject({cashier: {orders: 2, total: 60_000}});
 
   server = await restoreTo(server, file, [till, his]);
   await his.signInAs(owner.email);
   await expectGone(server, [till, his], needles);
-  expect(await everyTotal(shop)).toEqual(withHisLastSale);
+  expect(await everyTotal(server, shop)).toEqual(withHisLastSale);
   const body = {email: budi.email, password: PASSWORD, name: 'Budi'};
   expect((await call(server.url, 'POST /auth/login', {body})).status).toBe(401);
   expect((await call(server.url, 'POST /auth/register', {body})).status).toBe(200);
