@@ -308,6 +308,22 @@ test('an erased employee is a numbered former one, and their unsent sales still 
   expect((await call(server.url, 'POST /auth/register', {body})).status).toBe(200);
 });
 
+test('renaming a former employee offline keeps showing work that was sent but not yet pulled', async () => {
+  const {server, owner, till} = await openCafe();
+  const budi = await hire(server, owner);
+  await till.sync();
+  const id = randomUUID();
+  await till.do('category.save', {id, changes: {name: 'Kopi'}});
+  till.network.next('/sync/pull', 'offline');
+  await till.sync();
+  expect(till.store.queue).toMatchObject([{status: 'acknowledged'}]);
+
+  await renameErasedStaff(till.store, [{id: budi.id, formerName: 'Former employee 1'}]);
+  await till.restart();
+  expect(till.store.get('staff', budi.id)?.name).toBe('Former employee 1');
+  expect(till.store.get('category', id)?.name).toBe('Kopi');
+});
+
 test('the public page deletes a deactivated or unattached account, and leads an owner on', async () => {
   const {server, owner, stored} = await openCafe();
   const leave = ({email}: {email: string}, password = PASSWORD) =>

@@ -35,9 +35,7 @@ export async function renameErasedStaff(store: DeviceStore, people: ErasedIds['p
     if (!staff || staff.erased) return [];
     return {kind: 'staff', id, record: {...staff, name, active: false, erased: true}};
   });
-  if (changes.length === 0) return;
-  const {cursor, outletId, clockOffset} = store.position;
-  await store.applyPull({changes, fresh: false, cursor, outletId, clockOffset});
+  if (changes.length > 0) await store.amend(changes);
 }
 
 /** Only a server that names an id counts. No answer, an error or a 401 rejects, and so wipes nothing. */

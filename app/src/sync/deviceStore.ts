@@ -232,6 +232,16 @@ export class DeviceStore implements Reader {
     });
   }
 
+  /** Changes stored records without a pull, and so confirms no operation. */
+  amend(changes: Pull['changes']): Promise<void> {
+    return this.inTurn(async () => {
+      const {cursor, outletId, clockOffset} = this.position;
+      const pull = {changes, fresh: false, cursor, outletId, clockOffset};
+      await this.commit(await this.shelf.planPull(pull));
+      await this.rebuildOverlay(changes.map(({kind}) => kind).filter(isKind));
+    });
+  }
+
   /** Puts a parked operation back in the queue. */
   retry(id: string): Promise<void> {
     return this.inTurn(async () => {
