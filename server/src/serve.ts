@@ -3,12 +3,12 @@ import {parseArgs} from 'node:util';
 import type {Command} from './area';
 import {EVERY_ADDRESS, lanAddresses, trustSteps} from './http/lan';
 import {localTls, type LocalTls} from './http/localAuthority';
+import {configuredTls} from './http/transport';
 import {openServices, type Services} from './services';
 import {readSettings} from './settings';
 import {startServer} from './startServer';
 
-/** Serves the API, the app and the shop until the process is told to stop. */
-export async function serve(services: Services, lan?: LocalTls): Promise<void> {
+async function serveUntilStopped(services: Services, lan?: LocalTls): Promise<void> {
   const server = await startServer(services, {
     webRoot: fileURLToPath(new URL('../web', import.meta.url)),
     tls: lan,
@@ -28,14 +28,28 @@ export async function serve(services: Services, lan?: LocalTls): Promise<void> {
   await server.stop();
 }
 
+/** Serves the API, the app and the shop. `prepare` runs first, once the settings are known to be good. */
+export async function serve(
+  {lan}: {lan?: boolean},
+  prepare?: (services: Services) => Promise<void>,
+): Promise<void> {
+  const env = lan ? {...process.env, HOST: process.env.HOST || EVERY_ADDRESS} : process.env;
+  const settings = readSettings(env);
+  const addresses = lan && lanAddresses(settings);
+  if (!lan) configuredTls(settings);
+  const services = await openServices({env});
+  let tls: LocalTls | undefined;
+  try {
+    if (addresses) tls = localTls(settings.DATA_DIR, addresses);
+    await prepare?.(services);
+  } catch (error) {
+    await services.close();
+    throw error;
+  }
+  await serveUntilStopped(services, tls);
+}
+
 export const serveCommand: Command = {
   usage: 'serve [--lan]',
-  async run(args) {
-    const {values} = parseArgs({args, options: {lan: {type: 'boolean'}}});
-    if (!values.lan) return serve(await openServices({env: process.env}));
-    const env = {...process.env, HOST: process.env.HOST || EVERY_ADDRESS};
-    const addresses = lanAddresses(readSettings(env));
-    const services = await openServices({env});
-    return serve(services, localTls(services.settings.DATA_DIR, addresses));
-  },
+  run: args => serve(parseArgs({args, options: {lan: {type: 'boolean'}}}).values),
 };

@@ -8,7 +8,7 @@ import type {Db} from './db/tables';
 import {createLog, type Log} from './log';
 import {inProcessBus, postgresBus, type Bus} from './realtime/bus';
 import {Bookkeeper} from './records/bookkeeper';
-import {OperatorError, readSettings, type Settings} from './settings';
+import {blameDisk, OperatorError, readSettings, type Settings} from './settings';
 
 export interface Services {
   settings: Settings;
@@ -41,12 +41,14 @@ export async function openServices({
   const settings = readSettings(env);
   const log = options.log ?? createLog(settings.LOG_LEVEL);
   const url = settings.DATABASE_URL;
-  mkdirSync(settings.DATA_DIR, {recursive: true, mode: 0o700});
-  const unlock = !url && embedded === 'exclusive' ? lockDataDir(settings.DATA_DIR) : undefined;
   const sqliteFile = url || embedded === 'memory' ? null : databaseFile(settings.DATA_DIR);
-  const db = url ? openPostgres(url, log) : openSqlite(sqliteFile ?? ':memory:');
+  let unlock: (() => void) | undefined;
+  let db: Db | undefined;
 
   try {
+    mkdirSync(settings.DATA_DIR, {recursive: true, mode: 0o700});
+    if (!url && embedded === 'exclusive') unlock = lockDataDir(settings.DATA_DIR);
+    db = url ? openPostgres(url, log) : openSqlite(sqliteFile ?? ':memory:');
     if (url) await checkConnection(db);
     const migrations = AREAS.reduce(
       (all, area) => ({...all, ...area.migrations}),
@@ -54,9 +56,9 @@ export async function openServices({
     );
     await migrate(db, migrations);
   } catch (error) {
-    await db.destroy();
+    await db?.destroy();
     unlock?.();
-    throw error;
+    return blameDisk(`Cannot use DATA_DIR ${settings.DATA_DIR}`)(error);
   }
 
   const bus = url ? await postgresBus(url, db, log) : inProcessBus();

@@ -5,6 +5,15 @@ import * as z from 'zod';
 /** A problem that the operator can fix. It is printed without a stack trace. */
 export class OperatorError extends Error {}
 
+/** A catch handler that hands a missing, full, forbidden or damaged file to the operator. */
+export function blameDisk(context: string) {
+  return (error: unknown): never => {
+    const {syscall, code, message} = error as NodeJS.ErrnoException;
+    const ofTheDisk = syscall !== undefined || code?.startsWith('SQLITE_');
+    throw ofTheDisk ? new OperatorError(`${context}: ${message}`) : error;
+  };
+}
+
 const portProblem = 'must be a whole number from 0 to 65535';
 
 const addressOrRange = z

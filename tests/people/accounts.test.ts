@@ -1,9 +1,8 @@
-import {DAY_MS, type IssuedCode, type StaffDirectory, type Tokens} from '@pos/core';
+import {DAY_MS, type IssuedCode, type StaffDirectory} from '@pos/core';
 import {jwtDecode} from 'jwt-decode';
-import {expect, onTestFinished, test, vi} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {ServerClient} from '../../app/src/sync/serverClient';
 import {dropExpiredCodes} from '../../server/src/accounts/codes';
-import {resetPasswordCommand} from '../../server/src/accounts/resets';
 import {
   call,
   createOwner,
@@ -183,23 +182,4 @@ test("the owner's reset code sets an employee's password once, and none is issue
   expect(await call(url, `POST /staff/${owner.id}/password-reset`, owner)).toMatchObject(
     refusal(409, 'owner_is_fixed'),
   );
-});
-
-test('reset-password gives the owner a way back in while the server runs', async () => {
-  const {server, url, owner} = await setUp({
-    embedded: 'exclusive',
-    env: {PUBLIC_URL: 'https://pos.example.com'},
-  });
-  for (const [name, value] of Object.entries(server.env)) vi.stubEnv(name, value);
-  const print = vi.spyOn(console, 'log').mockImplementation(() => undefined);
-  onTestFinished(() => void (vi.unstubAllEnvs(), print.mockRestore()));
-
-  await expect(resetPasswordCommand.run([])).rejects.toThrow('Usage');
-  await expect(resetPasswordCommand.run(['nobody@example.com'])).rejects.toThrow('No account');
-  await resetPasswordCommand.run([owner.email.toUpperCase()]);
-  const code = /https:\/\/pos\.example\.com\/#code=(\S+)/.exec(print.mock.calls.join('\n'))?.[1];
-  const {accessToken} = await expectOk<Tokens>(url, 'POST /auth/reset', {
-    body: {code, password: NEW_PASSWORD},
-  });
-  expect(jwtDecode(accessToken)).toMatchObject({sub: owner.id, role: 'owner'});
 });

@@ -1,10 +1,9 @@
-import {existsSync} from 'node:fs';
 import {resolve} from 'node:path';
 import {parseArgs} from 'node:util';
 import type {Area, Command} from '../area';
 import {databaseFile} from '../db/sqlite';
 import {openServices} from '../services';
-import {OperatorError, readSettings} from '../settings';
+import {blameDisk, OperatorError, readSettings} from '../settings';
 import {backUp, backUpEmbedded} from './backUp';
 import {dailyBackup} from './dailyBackup';
 import {finishRestore, restore} from './restore';
@@ -19,10 +18,7 @@ function fileCommand(name: string, run: (file: string) => Promise<void>): Comman
     async run(args) {
       const [file, ...rest] = parseArgs({args, allowPositionals: true}).positionals;
       if (!file || rest.length > 0) throw new OperatorError(`Usage: multi-outlet-pos ${usage}`);
-      await run(resolve(file)).catch((error: NodeJS.ErrnoException) => {
-        const ofTheDisk = error.syscall !== undefined || error.code?.startsWith('SQLITE_');
-        throw ofTheDisk ? new OperatorError(`The ${name} failed: ${error.message}`) : error;
-      });
+      await run(resolve(file)).catch(blameDisk(`The ${name} failed`));
     },
   };
 }
@@ -35,10 +31,8 @@ export const backupArea: Area = {
       if (DATABASE_URL) {
         const services = await openServices({env: process.env});
         await backUp(services, file).finally(services.close);
-      } else if (existsSync(databaseFile(DATA_DIR))) {
-        await backUpEmbedded(databaseFile(DATA_DIR), file);
       } else {
-        throw new OperatorError(`There is no database in ${DATA_DIR}. Check DATA_DIR.`);
+        await backUpEmbedded(databaseFile(DATA_DIR), file);
       }
       console.log(`Backed up to ${file}`);
     }),

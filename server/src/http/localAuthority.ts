@@ -4,6 +4,7 @@ import {isIPv4} from 'node:net';
 import {join} from 'node:path';
 import {DAY_MS} from '@pos/core';
 import forge from 'node-forge';
+import {OperatorError} from '../settings';
 import type {Tls} from './transport';
 
 const {asn1, pki} = forge;
@@ -72,6 +73,17 @@ function createAuthority(file: string, names: string[]): Authority {
   return authority;
 }
 
+function readAuthority(file: string): Authority {
+  const text = readFileSync(file, 'utf8');
+  try {
+    return JSON.parse(text) as Authority;
+  } catch {
+    throw new OperatorError(
+      `${file} is damaged. Put back a copy, or delete it and trust the new certificate on every device.`,
+    );
+  }
+}
+
 export function certify(authority: Authority, names: string[]) {
   const altNames = names.map(name =>
     isIPv4(name) ? {type: NAME_TAG.ip, ip: name} : {type: NAME_TAG.dns, value: name},
@@ -99,7 +111,7 @@ export interface LocalTls extends Required<Tls> {
  */
 export function localTls(dataDir: string, addresses: string[]): LocalTls {
   const file = authorityFile(dataDir);
-  const kept = existsSync(file) ? (JSON.parse(readFileSync(file, 'utf8')) as Authority) : null;
+  const kept = existsSync(file) ? readAuthority(file) : null;
   const usable =
     kept &&
     kept.expiresAt > Date.now() + SERVER_DAYS * DAY_MS &&
