@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import {everCould} from '../../business/permissions';
-import {raiseFlag} from '../../flags/raiseFlag';
+import {raiseFlag, resolveFlag} from '../../flags/raiseFlag';
 import {getAtOutlet} from '../../operations/books';
 import {defineOperation} from '../../operations/defineOperation';
 import {Refusal} from '../../operations/refusal';
@@ -26,6 +26,9 @@ export const closeShift = defineOperation({
     }
     if (shift.closing && (abandoned || !shift.closing.abandoned)) return;
     const closing = {at: op.at, day: op.day, by: op.authorId, countedCash, abandoned};
+    // The flag is on whichever of the two shifts came second, and the owner has now dealt with it.
+    for (const {id} of abandoned ? books.children('shift', shift.terminalId) : [])
+      resolveFlag(books, `${id}:shift_opened_twice`, op.at);
     books.put('shift', {...shift, closing});
     const count = shift.loosePaymentIds.length;
     if (count > 0) raiseFlag(books, op, 'payment_without_sale', {shiftId, count});
