@@ -3,11 +3,13 @@ import {
   daysIn,
   layoutOf,
   LIMITS,
+  mayShareRow,
   mustGet,
   overlapOf,
   Refusal,
   reportQuerySchema,
   runReport,
+  samePeople,
   splitKey,
   sumFromRecords,
   todayAt,
@@ -46,7 +48,8 @@ function deviceSource(store: DeviceStore): ReportSource & {held: DayRange} {
     firstDay: store.position.backlog ? today : held.from,
     scan,
     sum: query => sumFromRecords({scan}, query),
-    aliases: async () => store.list('member').filter(member => member.aliasOf !== null),
+    aliases: async () =>
+      samePeople(store.list('member').filter(mayShareRow), store.list('erasure')),
     async load(keys) {
       const found = new Map<RecordKey, AnyRecord>();
       for (const key of keys) {

@@ -7,5 +7,6 @@ export * from './ranges';
 export type {ChartKind} from './rollupReports';
 export {addsUp} from './runListing';
 export * from './runReport';
+export * from './samePeople';
 export * from './source';
 export * from './wire';

@@ -20,6 +20,27 @@ export type Measures = ReturnType<typeof noMeasures>;
 export type Measure = keyof Measures;
 export const MEASURES = Object.keys(noMeasures()) as Measure[];
 
+/**
+ * Enough for a row of sales, once `withGross` has filled in the gross. Every measure that is summed
+ * adds to a report's time, and SQLite sorts faster with nine or fewer.
+ */
+export const ROW_MEASURES: readonly Measure[] = [
+  'total',
+  'orders',
+  'qtyMilli',
+  'discount',
+  'refunds',
+  'fees',
+  'tax',
+  'cost',
+  'uncosted',
+];
+
+export function withGross(measures: Measures): Measures {
+  const {total, discount, refunds, fees, tax} = measures;
+  return {...measures, gross: total - fees - tax + refunds + discount};
+}
+
 // Spelled out, because a loop over the names is several times slower and this runs in every push.
 export function addMeasures(into: Measures, more: Measures, sign = 1): void {
   into.orders += sign * more.orders;

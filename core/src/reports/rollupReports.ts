@@ -27,7 +27,7 @@ export interface RollupReport {
   timeline?(query: ReportQuery, keys: string[]): string[];
   /** Its rows hold only some of the sales, or a part of each, so they make their own totals. */
   partial?: true;
-  /** It has thousands of rows, so they are ranked first and only one page is summed in full. */
+  /** It sums tens of thousands of rollup rows, so it asks for no more than its page shows. */
   crowded?: true;
 }
 
@@ -103,6 +103,7 @@ export const ROLLUP_REPORTS: Record<RollupType, RollupReport> = {
     cube: 'item',
     by: ['key'],
     label: (id, names) => names.of('product', id),
+    crowded: true,
     figures: GOODS,
     chart: 'ranking',
   },

@@ -6,15 +6,16 @@ import {
   figuresOf,
   isNothing,
   MEASURES,
+  ROW_MEASURES,
   sumMeasures,
-  type Measure,
+  withGross,
   type Measures,
 } from './measures';
 import type {Names} from './names';
 import {pageOf, paging, searchFor, sorted, sortingOf, type Sorting} from './paging';
 import {lengthOf, previousRange} from './ranges';
 import {ROLLUP_REPORTS, type FigureColumn, type RollupReport} from './rollupReports';
-import type {Scope} from './source';
+import type {Group, RollupQuery, Scope} from './source';
 import type {ChartPoint, ReportReply, ReportRow} from './wire';
 
 export interface Bucket {
@@ -37,17 +38,19 @@ export const usualSorting = (report: RollupReport): Sorting =>
 
 /** Says which row of the report a group or a fact belongs to. */
 export async function rowKeysOf(report: RollupReport, run: Run) {
-  const aliases = report.cube === 'customer' ? await run.source.aliases() : [];
-  const standsFor = new Map(aliases.map(member => [member.id, member.aliasOf]));
+  const standsFor =
+    report.cube === 'customer' ? await run.source.aliases() : new Map<string, string>();
   const axis = report.by.at(-1) ?? 'key';
   const rowKey = (place: Coordinates) =>
     report.keyOf?.(place, run) ?? standsFor.get(place[axis]) ?? place[axis];
   /** The rollup keys behind some rows of a report that is grouped by key. */
   const keysBehind = (rows: string[]) => [
     ...rows,
-    ...aliases.filter(member => rows.includes(member.aliasOf ?? '')).map(member => member.id),
+    ...[...standsFor].flatMap(([id, row]) => (rows.includes(row) ? [id] : [])),
   ];
-  return {rowKey, keysBehind};
+  /** The rollup keys that share a row with another. */
+  const sharedKeys = [...new Set([...standsFor].flat())];
+  return {rowKey, keysBehind, sharedKeys};
 }
 
 /** The report's rows by key, added up over the scopes. */
@@ -55,21 +58,26 @@ export async function bucketsOf(
   report: RollupReport,
   run: Run,
   scopes: Scope[],
-  measures: readonly Measure[] = MEASURES,
+  measures: RollupQuery['measures'] = MEASURES,
   onlyRows?: string[],
 ): Promise<Map<string, Bucket>> {
   const {rowKey, keysBehind} = await rowKeysOf(report, run);
   const {cube, by} = report;
   const product = report === ROLLUP_REPORTS.variant && run.query.key;
   const keys = product ? [product] : onlyRows && keysBehind(onlyRows);
+  const groups: Group[][] = [];
+  for (const scope of scopes)
+    groups.push(await run.source.sum({...scope, cube, by, measures, keys}));
+  return gathered(groups.flat(), rowKey);
+}
+
+function gathered(groups: Group[], rowKey: (group: Group) => string): Map<string, Bucket> {
   const buckets = new Map<string, Bucket>();
-  for (const scope of scopes) {
-    for (const group of await run.source.sum({...scope, cube, by, measures, keys})) {
-      const key = rowKey(group);
-      const bucket = buckets.get(key);
-      if (bucket) addMeasures(bucket.measures, group.measures);
-      else buckets.set(key, {key, place: group, measures: group.measures});
-    }
+  for (const group of groups) {
+    const key = rowKey(group);
+    const bucket = buckets.get(key);
+    if (bucket) addMeasures(bucket.measures, group.measures);
+    else buckets.set(key, {key, place: group, measures: group.measures});
   }
   // A void leaves its rollup rows behind, at zero.
   for (const {key, measures: sums} of buckets.values()) if (isNothing(sums)) buckets.delete(key);
@@ -151,26 +159,42 @@ async function inOrder(report: RollupReport, run: Run, all: Bucket[], {sort, ord
   return sorted(found, bucket => (byName ? bucket.label : valueOf(bucket)), order);
 }
 
+/** The rows that the page and the chart can need, and how many more there are. */
+async function leadingBuckets(report: RollupReport, run: Run, {sort, order}: Sorting) {
+  const {query, scope, source} = run;
+  if (!report.crowded) return {buckets: await bucketsOf(report, run, [scope]), more: 0};
+  const {rowKey, sharedKeys} = await rowKeysOf(report, run);
+  const largestFirst = sort === 'total' && order === 'desc' && query.search === '';
+  const count = Math.max(query.offset + query.limit, CHARTED.ranking);
+  const groups = await source.sum({
+    ...scope,
+    cube: report.cube,
+    by: report.by,
+    measures: ROW_MEASURES,
+    largest:
+      largestFirst && sharedKeys.length <= MOST_KEYS_NAMED
+        ? {count, plusKeys: sharedKeys}
+        : undefined,
+  });
+  for (const group of groups) group.measures = withGross(group.measures);
+  const {among = groups.length} = groups[0] ?? {};
+  return {buckets: gathered(groups, rowKey), more: among - groups.length};
+}
+
 export async function runRollup(report: RollupReport, run: Run): Promise<ReportReply> {
   const {query, scope} = run;
   const sorting = sortingOf(query, usualSorting(report));
-  const main = mainFigureOf(report);
-  const pageFirst = report.crowded && sorting.sort === main && query.limit <= MOST_KEYS_NAMED;
-  const buckets = await bucketsOf(
-    report,
-    run,
-    [scope],
-    pageFirst ? [main, 'orders', 'returns'] : MEASURES,
-  );
+  const {buckets, more} = await leadingBuckets(report, run, sorting);
   const found = await inOrder(report, run, [...buckets.values()], sorting);
   const page = pageOf(found, query);
 
-  const pageKeys = pageFirst && page.length > 0 ? page.map(({key}) => key) : undefined;
-  const whole = pageKeys ? await bucketsOf(report, run, [scope], MEASURES, pageKeys) : buckets;
+  // Picking keys out pays only when it leaves most of them behind.
+  const isFew = page.length <= Math.min(MOST_KEYS_NAMED, (buckets.size + more) / 2);
+  const pageKeys = report.crowded && isFew ? page.map(({key}) => key) : undefined;
   const before = await comparison(report, run, pageKeys);
   const rows = await run.withNames(names =>
     page.map(bucket => {
-      const {key, measures} = whole.get(bucket.key) ?? bucket;
+      const {key, measures} = bucket;
       const figures = figuresOf(measures);
       const row: ReportRow = {key, label: labelOf(report, run, names, bucket)};
       for (const figure of report.figures) row[figure] = figures[figure];
@@ -183,6 +207,6 @@ export async function runRollup(report: RollupReport, run: Run): Promise<ReportR
     totals: figuresOf(report.partial ? totalOf(buckets) : await salesIn(run, [scope])),
     previous: before && {from: before.from, to: before.to, totals: before.totals},
     chart: await chartOf(report, run, buckets, report.timeline && before?.of),
-    ...paging(found.length, query),
+    ...paging(found.length + more, query),
   };
 }

@@ -16,11 +16,15 @@ export interface RollupQuery extends Scope {
   /** The other measures may be left at 0. */
   measures: readonly Measure[];
   keys?: readonly string[];
+  /** A hint: only this many groups with the largest `total` are needed, and those of `plusKeys`. */
+  largest?: {count: number; plusKeys: readonly string[]};
 }
 
 /** Coordinates that were not asked for are empty. */
 export interface Group extends Coordinates {
   measures: Measures;
+  /** How many groups there are in all, where `largest` left some out. */
+  among?: number;
 }
 
 export interface Scan<K extends Kind> {
@@ -39,8 +43,8 @@ export interface ReportSource extends Pick<RecordSource, 'load'> {
   sum(query: RollupQuery): Promise<Group[]>;
   /** Hands the records over in batches, so that a long range is never in memory at once. */
   scan<K extends Kind>(scan: Scan<K>, visit: (records: Records[K][]) => unknown): Promise<void>;
-  /** The members that stand for another. */
-  aliases(): Promise<Records['member'][]>;
+  /** What `samePeople` makes of the members that `mayShareRow`. */
+  aliases(): Promise<Map<string, string>>;
 }
 
 /** Answers a rollup query from the sales and refunds themselves. */

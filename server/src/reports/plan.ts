@@ -1,4 +1,12 @@
-import {addDays, daysIn, lengthOf, overlapOf, periodAround, type DayRange} from '@pos/core';
+import {
+  addDays,
+  daysIn,
+  lengthOf,
+  overlapOf,
+  periodAround,
+  type Cube,
+  type DayRange,
+} from '@pos/core';
 import type {RollupRow} from './tables';
 
 /** A run of rollup rows, to be added or taken away. */
@@ -7,11 +15,14 @@ export interface Span extends DayRange {
   sign: 1 | -1;
 }
 
+/** About how many days' rows a month has: more customers and goods turn up in it than in a day. */
+const MONTH_IN_DAYS: Partial<Record<Cube, number>> = {customer: 7, item: 3};
+
 /**
  * Covers a range with few rows: whole months, plus the odd days at each end, or less the missing
  * days where most of a month is wanted.
  */
-export function spansOf(range: DayRange): Span[] {
+export function spansOf(range: DayRange, cube: Cube): Span[] {
   const first = periodAround(range.from, 'month');
   const last = periodAround(range.to, 'month');
   const spans: Span[] = [];
@@ -19,7 +30,8 @@ export function spansOf(range: DayRange): Span[] {
 
   for (const month of first.from === last.from ? [first] : [first, last]) {
     const wanted = overlapOf(month, range);
-    if (lengthOf(wanted) * 2 <= lengthOf(month)) {
+    const missing = lengthOf(month) - lengthOf(wanted);
+    if (lengthOf(wanted) <= missing + (MONTH_IN_DAYS[cube] ?? 1)) {
       spans.push({...wanted, grain: 'd', sign: 1});
       if (month === first) months.from = addDays(month.from, 1);
       else months.to = addDays(month.from, -1);
@@ -30,7 +42,9 @@ export function spansOf(range: DayRange): Span[] {
     if (wanted.to < month.to)
       spans.push({from: addDays(wanted.to, 1), to: month.to, grain: 'd', sign: -1});
   }
-  return months.from <= months.to ? [...spans, {...months, grain: 'm', sign: 1}] : spans;
+  return months.from <= months.to
+    ? [...spans, {...months, grain: 'm', sign: 1}]
+    : [{...range, grain: 'd', sign: 1}];
 }
 
 const LONGEST_LISTED_SPAN = 800;

@@ -1,6 +1,13 @@
-import type {Kind, Records, ReportSource, Scan} from '@pos/core';
+import {
+  mayShareRow,
+  samePeople,
+  type Kind,
+  type Records,
+  type ReportSource,
+  type Scan,
+} from '@pos/core';
 import type {Db} from '../db/tables';
-import {recordFrom, recordSource, selectRecords} from '../records/read';
+import {listLiveRecords, recordFrom, recordSource, selectRecords} from '../records/read';
 import {sumRollups} from './sumRollups';
 
 /** Reads one day at a time, and skips the days that have nothing. */
@@ -38,18 +45,23 @@ export async function scanRecords<K extends Kind>(
   }
 }
 
+async function aliasesOf(db: Db, businessId: string) {
+  const rows = await selectRecords(db, businessId)
+    .where('kind', '=', 'member')
+    .where('day', 'is', null)
+    // Neither an alias nor an erased member has a number.
+    .where('body', 'like', '%"phone":""%')
+    .execute();
+  const members = rows.map(recordFrom<'member'>).filter(mayShareRow);
+  return samePeople(members, await listLiveRecords(db, businessId, 'erasure'));
+}
+
 export function sqlSource(db: Db, business: {id: string; outletIds: string[]}): ReportSource {
-  let aliases: Promise<Records['member'][]> | undefined;
+  let aliases: Promise<Map<string, string>> | undefined;
   return {
     load: keys => recordSource(db, business.id).load(keys),
     sum: query => sumRollups(db, business, query),
     scan: (scan, visit) => scanRecords(db, business.id, scan, visit),
-    aliases: () =>
-      (aliases ??= selectRecords(db, business.id)
-        .where('kind', '=', 'member')
-        .where('day', 'is', null)
-        .where('body', 'like', '%"aliasOf":"%')
-        .execute()
-        .then(rows => rows.map(recordFrom<'member'>))),
+    aliases: () => (aliases ??= aliasesOf(db, business.id)),
   };
 }
