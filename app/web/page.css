@@ -19,6 +19,13 @@ body,
   scrollbar-color: #64748b transparent;
 }
 
+/* The same faces as react-native-web gives to text. */
+select,
+input[type='date'] {
+  font-family:
+    -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif !important;
+}
+
 /* Text inputs show their focus on the box around them. */
 :focus-visible:not(textarea, input:not([type='date'])) {
   outline: 2px solid rgb(var(--ink));
