@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {Chips} from '../../components/Chips';
+import {Chip} from '../../components/Chips';
 import {Screen} from '../../components/Screen';
 import {Empty} from '../../components/States';
 import {useText} from '../../i18n/useText';
@@ -18,12 +18,6 @@ export function StockScreen({navigation}: StockProps<'StockHome'>) {
   const [tab, setTab] = useState<(typeof TABS)[number]>('levels');
   // Held here so that they outlast a change of tab. They are never stored before the purchase is.
   const [costs, setCosts] = useState<Costs>({});
-  // Each save draws the pills anew, which scrolls them back to Levels.
-  const [saves, setSaves] = useState(0);
-  const showLevels = () => {
-    setTab('levels');
-    setSaves(saves + 1);
-  };
   if (products.length === 0) {
     return (
       <Screen title={t('view.Stock')}>
@@ -33,14 +27,19 @@ export function StockScreen({navigation}: StockProps<'StockHome'>) {
   }
   return (
     <Screen title={t('view.Stock')}>
-      <View className="w-full max-w-3xl self-center px-4 pt-4">
-        <Chips
-          key={saves}
-          label={t('view.Stock')}
-          options={TABS.map(value => ({value, label: t(`stock.tab.${value}`)}))}
-          value={tab}
-          onChange={setTab}
-        />
+      {/* The pills wrap, because a phone would hide Transfer and Adjustment beyond its edge. */}
+      <View
+        role="radiogroup"
+        aria-label={t('view.Stock')}
+        className="w-full max-w-3xl flex-row flex-wrap gap-2 self-center px-4 pt-4">
+        {TABS.map(name => (
+          <Chip
+            key={name}
+            label={t(`stock.tab.${name}`)}
+            selected={name === tab}
+            onPress={() => setTab(name)}
+          />
+        ))}
       </View>
       {tab === 'levels' ? (
         <Levels products={products} onOpen={item => navigation.navigate('Ledger', item)} />
@@ -51,7 +50,7 @@ export function StockScreen({navigation}: StockProps<'StockHome'>) {
           products={products}
           costs={costs}
           onCosts={setCosts}
-          onSaved={showLevels}
+          onSaved={() => setTab('levels')}
         />
       )}
     </Screen>
