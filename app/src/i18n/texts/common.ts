@@ -13,7 +13,6 @@ export const commonTexts = {
   'common.share': ['Share', 'Bagikan'],
   'common.delete': ['Delete', 'Hapus'],
   'common.done': ['Done', 'Selesai'],
-  'common.edit': ['Edit', 'Ubah'],
   'common.loading': ['Loading…', 'Memuat…'],
   'common.menu': ['Menu', 'Menu'],
   'common.more': ['More actions', 'Tindakan lain'],

@@ -56,7 +56,7 @@ export const privacyNoticeTexts = {
   ],
   'notice.remains.title': ['What remains', 'Yang tersisa'],
   'notice.remains.body': [
-    'A list of erased record numbers and dates, with a short checksum that thousands of phone numbers share. It stops an old backup or an offline till from bringing anyone back.',
-    'Daftar nomor data yang dihapus dan tanggalnya, dengan kode pendek yang sama untuk ribuan nomor HP. Daftar ini mencegah cadangan lama atau kasir offline mengembalikan data siapa pun.',
+    'A list of erased record numbers and dates. For a customer it also holds a short code made from the phone number, until the business is deleted. The number cannot be read from it, but it can be matched to a known number. This stops an old backup or an offline till from bringing anyone back.',
+    'Daftar nomor data yang dihapus dan tanggalnya. Untuk pelanggan, ada juga kode pendek dari nomor HP, sampai usaha dihapus. Nomor HP tidak bisa dibaca dari kode itu, tetapi bisa dicocokkan dengan nomor yang sudah diketahui. Ini mencegah cadangan lama atau kasir offline mengembalikan data siapa pun.',
   ],
 } satisfies Texts;

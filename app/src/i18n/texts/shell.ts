@@ -10,10 +10,6 @@ export const shellTexts = {
   'shell.cashOnHand': ['Cash on hand', 'Kas di laci'],
   'shell.signOut': ['Sign out', 'Keluar'],
   'shell.signOutTitle': ['Sign out?', 'Keluar dari akun?'],
-  'shell.signOutBody': [
-    'Anything not yet sent stays on this device and is sent after the next sign-in.',
-    'Data yang belum terkirim tetap di perangkat ini dan dikirim setelah masuk lagi.',
-  ],
   'shell.otherTabTitle': ['Open in another tab', 'Terbuka di tab lain'],
   'shell.otherTabBody': [
     'The till runs in one tab at a time. Close the other one to continue here.',
