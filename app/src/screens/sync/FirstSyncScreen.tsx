@@ -4,13 +4,14 @@ import {Animated, Text, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
 import {Page} from '../../components/Screen';
+import {ProgressBar} from '../../components/ProgressBar';
 import {Txt} from '../../components/Txt';
 import {useDevice} from '../../context/DeviceContext';
 import {useTheme} from '../../context/ThemeContext';
 import {useSyncStatus} from '../../hooks/useSync';
 import {explain, useText} from '../../i18n/useText';
 import {AccountActions} from '../auth/components/AccountActions';
-import {percentOf, ProgressBar} from './components/ProgressBar';
+import {percentOf} from './percentOf';
 
 // A sliver shows from the start, so that the screen never looks stuck.
 const LEAST_PERCENT = 6;

@@ -2,10 +2,10 @@ import {useEffect, useState} from 'react';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Banner} from '../../../components/Card';
+import {ProgressBar} from '../../../components/ProgressBar';
 import {Txt} from '../../../components/Txt';
 import {useText} from '../../../i18n/useText';
 import {useLatestImportQuery} from '../../../services/catalogue';
-import {ProgressBar} from '../../sync/components/ProgressBar';
 
 const POLL_MS = 600;
 

@@ -3,13 +3,14 @@ import {View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card, IconTile, type Accent} from '../../../components/Card';
 import type {IconName} from '../../../components/Icon';
+import {ProgressBar} from '../../../components/ProgressBar';
 import {Txt} from '../../../components/Txt';
 import {useDevice} from '../../../context/DeviceContext';
 import {useTill} from '../../../context/TillContext';
 import {useSyncStatus} from '../../../hooks/useSync';
 import {explain, useLanguage, useText} from '../../../i18n/useText';
 import type {SyncStatus} from '../../../sync/syncLoop';
-import {percentOf, ProgressBar} from './ProgressBar';
+import {percentOf} from '../percentOf';
 
 const LOOKS: Record<SyncStatus['state'], {icon: IconName; accent: Accent}> = {
   connecting: {icon: 'cloud-sync-outline', accent: 'neutral'},

@@ -1,8 +1,4 @@
 import {View} from 'react-native';
-import type {Progress} from '../../../sync/exchange';
-
-export const percentOf = (progress: Progress | null) =>
-  progress ? Math.floor((100 * progress.done) / Math.max(1, progress.total)) : 0;
 
 export function ProgressBar({label, percent}: {label: string; percent: number}) {
   return (
