@@ -115,14 +115,11 @@ export function startOnWindows(bundleFile: string) {
       dispatch(input.fiber, 'topChange', {text, eventCount: 1});
     },
     press(label: string) {
-      const named = (node: Node) =>
-        node.props.accessibilityLabel === label || textOf([node]).includes(label);
-      dispatch(
-        last(label, node => Boolean(node.props.onClick ?? node.props.focusable) && named(node))
-          .fiber,
-        'topClick',
-        {},
-      );
+      const isTarget = (node: Node) =>
+        Boolean(node.props.onClick ?? node.props.focusable) &&
+        !(node.props.accessibilityState as {disabled?: boolean} | undefined)?.disabled &&
+        (node.props.accessibilityLabel === label || textOf([node]).includes(label));
+      dispatch(last(label, isTarget).fiber, 'topClick', {});
     },
   };
 }
