@@ -71,7 +71,7 @@ const MenuAt = memo(function MenuAt({
         {/* A cashier counts the drawer blind, so only those who may read reports see this. */}
         {can(staff, ['reports']) && <CashOnHand />}
       </View>
-      <ScrollView contentContainerClassName="p-2">
+      <ScrollView contentContainerClassName="grow p-2">
         {useViews()
           .filter(isInMenu)
           .map(({name, title, icon}) => {
@@ -91,10 +91,11 @@ const MenuAt = memo(function MenuAt({
               </Tappable>
             );
           })}
+        <View className="min-h-2 grow" />
+        <View className="border-t border-line pt-2">
+          <AccountActions />
+        </View>
       </ScrollView>
-      <View className="border-t border-line p-2">
-        <AccountActions />
-      </View>
     </View>
   );
 });
