@@ -1,14 +1,14 @@
 import {CLOCK_TOLERANCE_MS, HOUR_MS, MINUTE_MS} from '@pos/core';
-import {useSyncExternalStore} from 'react';
 import {View} from 'react-native';
 import {useDevice} from '../context/DeviceContext';
+import {useStoreValue} from '../hooks/useStoreValue';
 import {useText} from '../i18n/useText';
 import {Banner} from './Card';
 
 export function ClockBanner() {
   const t = useText();
   const {store} = useDevice();
-  const offset = useSyncExternalStore(store.subscribe, () => store.position.clockOffset);
+  const offset = useStoreValue(store, () => store.position.clockOffset);
   const size = Math.abs(offset);
   if (size <= CLOCK_TOLERANCE_MS) return null;
   const amount =

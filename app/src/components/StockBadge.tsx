@@ -1,4 +1,5 @@
 import {formatQuantity, stockState, type StockState} from '@pos/core';
+import {memo} from 'react';
 import {useText} from '../i18n/useText';
 import {Badge, type Accent} from './Card';
 
@@ -9,7 +10,7 @@ const ACCENTS: Record<StockState, Accent> = {
   negative: 'danger',
 };
 
-export function StockBadge({qtyMilli}: {qtyMilli: number}) {
+export const StockBadge = memo(function StockBadge({qtyMilli}: {qtyMilli: number}) {
   const t = useText();
   const state = stockState(qtyMilli);
   return (
@@ -18,4 +19,4 @@ export function StockBadge({qtyMilli}: {qtyMilli: number}) {
       label={t(`stockState.${state}`, {quantity: formatQuantity(qtyMilli)})}
     />
   );
-}
+});

@@ -1,8 +1,9 @@
 import type {Kind, Records} from '@pos/core';
-import {useEffect, useState, useSyncExternalStore} from 'react';
+import {useEffect, useState} from 'react';
 import {showFailure} from '../components/notices';
 import {useDevice} from '../context/DeviceContext';
 import type {DeviceStore} from '../sync/deviceStore';
+import {useStoreValue} from './useStoreValue';
 
 /** A live record. */
 export function useRecord<K extends Kind>(
@@ -10,13 +11,13 @@ export function useRecord<K extends Kind>(
   id: string | null | undefined,
 ): Records[K] | undefined {
   const {store} = useDevice();
-  return useSyncExternalStore(store.subscribe, () => (id ? store.get(kind, id) : undefined));
+  return useStoreValue(store, () => (id ? store.get(kind, id) : undefined));
 }
 
 /** Every live record of a kind, hidden ones included. */
 export function useRecords<K extends Kind>(kind: K): readonly Records[K][] {
   const {store} = useDevice();
-  return useSyncExternalStore(store.subscribe, () => store.list(kind));
+  return useStoreValue(store, () => store.list(kind));
 }
 
 /** Reads from disk, and again whenever a record of the kind changes. Undefined while loading. */
@@ -26,7 +27,7 @@ function useStored<K extends Kind, T>(
   read: (store: DeviceStore, kind: K, name: string) => Promise<T>,
 ) {
   const {store} = useDevice();
-  const version = useSyncExternalStore(store.subscribe, () => store.version(kind));
+  const version = useStoreValue(store, () => store.version(kind));
   const [loaded, setLoaded] = useState<{name: string; value: T}>();
   useEffect(() => {
     let current = true;

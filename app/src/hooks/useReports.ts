@@ -6,6 +6,7 @@ import {useLanguage} from '../i18n/useText';
 import {reportOnDevice, todayOnDevice, type DeviceReport} from '../services/deviceReports';
 import {reportsApi, type ReportQuestion} from '../services/reports';
 import {OFFLINE} from '../sync/serverClient';
+import {useStoreValue} from './useStoreValue';
 
 const OVERVIEW_EVERY_MS = 10_000;
 const REPORT_EVERY_MS = 60_000;
@@ -48,7 +49,7 @@ function useFigures<T, Local>(
   const focused = useIsFocused();
   const knownOffline = useIsOffline();
   const offline = knownOffline || online.error?.code === OFFLINE;
-  const version = useSyncExternalStore(store.subscribe, () =>
+  const version = useStoreValue(store, () =>
     focused ? store.version('sale') + store.version('refund') + store.version('shift') : null,
   );
 

@@ -1,13 +1,14 @@
 import type {Kind} from '@pos/core';
-import {useEffect, useState, useSyncExternalStore} from 'react';
+import {useEffect, useState} from 'react';
 import {loadSaleFile, loadShiftFile, type Archive} from '../services/saleFiles';
 import {usePress} from './usePress';
+import {useStoreValue} from './useStoreValue';
 
 /** Loads again whenever a record of the kind changes. The result suits `Fetched`. */
 function useFile<T>(kind: Kind, id: string, load: (archive: Archive, id: string) => Promise<T>) {
   const archive = usePress();
   const {store} = archive;
-  const version = useSyncExternalStore(store.subscribe, () => store.version(kind));
+  const version = useStoreValue(store, () => store.version(kind));
   const [tries, setTries] = useState(0);
   const [loaded, setLoaded] = useState<{id: string; data?: T; error?: unknown}>();
   useEffect(() => {

@@ -1,10 +1,11 @@
 import {addDays, businessDay, LIMITS, MINUTE_MS, saleEntryOf} from '@pos/core';
-import {useMemo, useSyncExternalStore} from 'react';
+import {useMemo} from 'react';
 import {useDevice} from '../context/DeviceContext';
 import {useTill} from '../context/TillContext';
 import {useSalesOfDayQuery} from '../services/sales';
 import {useNow} from './useNow';
 import {useFiledRecords} from './useRecords';
+import {useStoreValue} from './useStoreValue';
 
 /** The outlet's business day, which moves on while a screen stays open. */
 export const useToday = () => businessDay(useNow(MINUTE_MS), useTill().outlet);
@@ -26,7 +27,7 @@ export function useSalesOfDay(day: string, today: string) {
 /** The sales and refunds that an operation in the queue makes or changes. */
 export function useUnsentIds(): Set<string> {
   const {store} = useDevice();
-  const ids = useSyncExternalStore(store.subscribe, () =>
+  const ids = useStoreValue(store, () =>
     store.queue
       .filter(
         ({status, envelope}) => status !== 'acknowledged' && envelope.kind.startsWith('sale.'),

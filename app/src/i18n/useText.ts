@@ -1,5 +1,6 @@
 import {Refusal, type Language, type Reason, type Values} from '@pos/core';
 import i18next from 'i18next';
+import {useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextKey} from './allTexts';
 
@@ -8,9 +9,15 @@ export type Translate = (key: TextKey, values?: Values) => string;
 // `replace` keeps a value named like an i18next option, such as `count`, from acting as one.
 export const translate: Translate = (key, values) => i18next.t(key, {replace: values});
 
+function onLanguageChange(listener: () => void) {
+  i18next.on('languageChanged', listener);
+  return () => i18next.off('languageChanged', listener);
+}
+
 /** Like `translate`, and redraws the component when the language changes. */
 export function useText(): Translate {
-  useTranslation();
+  // Nearly every component calls this, and `useTranslation` does much more than is needed.
+  useSyncExternalStore(onLanguageChange, () => i18next.language);
   return translate;
 }
 

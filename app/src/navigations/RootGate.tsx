@@ -1,5 +1,5 @@
 import {worksAt} from '@pos/core';
-import {lazy, Suspense, useEffect, useMemo, useState, useSyncExternalStore} from 'react';
+import {lazy, Suspense, useEffect, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {Splash} from '../components/Splash';
 import {DeviceProvider, useDevice} from '../context/DeviceContext';
@@ -9,6 +9,7 @@ import {useAppSelector} from '../features/hooks';
 import {selectPersonAtTill, selectTillChoice, type Person} from '../features/session';
 import {useFinishSignOuts} from '../hooks/useFinishSignOuts';
 import {useRecord} from '../hooks/useRecords';
+import {useStoreValue} from '../hooks/useStoreValue';
 import {onLinkOpened} from '../platform/links';
 import {FirstSyncScreen} from '../screens/sync/FirstSyncScreen';
 import {readCodeLink, type CodeLink} from '../utils/codeLinks';
@@ -26,7 +27,7 @@ function TillGate({person}: {person: Person}) {
   const {store} = useDevice();
   const {dark} = useTheme();
   const choice = useAppSelector(selectTillChoice);
-  const heldOutletId = useSyncExternalStore(store.subscribe, () => store.position.outletId);
+  const heldOutletId = useStoreValue(store, () => store.position.outletId);
   const business = useRecord('business', store.options.businessId);
   const outlet = useRecord('outlet', choice?.outletId);
   const terminal = useRecord('terminal', choice?.terminalId);

@@ -22,7 +22,9 @@ function remember(field: Field): () => void {
     // React ignores a value set through the element's own setter.
     Reflect.set(Object.getPrototypeOf(field) as object, 'value', value, field);
     field.dispatchEvent(new Event('input', {bubbles: true}));
-    if (selectionStart !== null) field.setSelectionRange(selectionStart, selectionEnd);
+    // Setting the selection forces a layout, which an empty field can do without.
+    if (value !== '' && selectionStart !== null)
+      field.setSelectionRange(selectionStart, selectionEnd);
   };
 }
 

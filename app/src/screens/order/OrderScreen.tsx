@@ -27,9 +27,10 @@ function Counter(props: SellProps<'Order'>) {
   const {wide, desktop, contentWidth} = useLayout();
   const [dialog, show] = useState<Dialog | null>(null);
   const [reviewing, setReviewing] = useState(false);
-  const [soldId, setSoldId] = useState<string>();
+  const [latestSaleId, setSoldId] = useState<string>();
   useCartUpkeep();
   const cart = useCart();
+  const soldId = latestSaleId === cart.saleId ? undefined : latestSaleId;
   const actions = useCartActions();
   const entry = useItemEntry(actions, show);
   const flow = useOrderFlow(props, cart, entry, show, setSoldId);
@@ -47,8 +48,8 @@ function Counter(props: SellProps<'Order'>) {
   const lastLine = cart.lines.at(-1);
   const begun = lastLine !== undefined;
   useEffect(() => {
-    if (begun) setSoldId(undefined);
-  }, [begun]);
+    if (begun && soldId) setSoldId(undefined);
+  }, [begun, soldId]);
   const saleDone = soldId && !begun && (
     <SaleDone saleId={soldId} onDismiss={() => setSoldId(undefined)} />
   );

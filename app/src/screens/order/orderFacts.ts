@@ -7,7 +7,6 @@ import {
   sum,
   type OrderLine,
 } from '@pos/core';
-import {useSyncExternalStore} from 'react';
 import {useDevice} from '../../context/DeviceContext';
 import {useTill} from '../../context/TillContext';
 import {isLocked} from '../../features/cartEdits';
@@ -15,6 +14,7 @@ import {useAppSelector} from '../../features/hooks';
 import type {CartOrder} from '../../hooks/useCart';
 import {useMember} from '../../hooks/useMember';
 import {useFiledRecord} from '../../hooks/useRecords';
+import {useStoreValue} from '../../hooks/useStoreValue';
 import {useText} from '../../i18n/useText';
 import type {DeviceStore} from '../../sync/deviceStore';
 
@@ -40,7 +40,7 @@ export function useOrderName(orderId: string, tableIds: string[], memberId: stri
 export function useShortages(lines: readonly OrderLine[]): Map<string, number> {
   const {store} = useDevice();
   const outletId = useTill().outlet.id;
-  useSyncExternalStore(store.subscribe, () => store.version('stock'));
+  useStoreValue(store, () => store.version('stock'));
   const wanted = new Map<string, number>();
   for (const {tracked, variantId, qtyMilli} of lines)
     if (tracked) wanted.set(variantId, (wanted.get(variantId) ?? 0) + qtyMilli);

@@ -114,7 +114,9 @@ export function useOrderFlow(
         if (!isReady()) return;
         // The Payment screen offers to open a shift, and knows which part of a split bill is next.
         if (!shift || cart.saved?.split) return navigation.navigate('Payment');
-        onSold((await checkout.payCash()) ?? undefined);
+        // Named first, so that the change shows in the very frame in which the cart empties.
+        onSold(cart.saleId);
+        if (!(await checkout.payCash())) onSold(undefined);
       }),
   });
 }

@@ -1,12 +1,13 @@
 import {groupThousands} from '@pos/core';
 import {useIsFocused} from '@react-navigation/native';
-import {useMemo, useSyncExternalStore} from 'react';
+import {useMemo} from 'react';
 import {FlatList} from 'react-native';
 import {Button} from '../../components/Button';
 import {SectionTitle} from '../../components/Card';
 import {showFailure} from '../../components/notices';
 import {COLUMN, Screen} from '../../components/Screen';
 import {useDevice} from '../../context/DeviceContext';
+import {useStoreValue} from '../../hooks/useStoreValue';
 import {useText} from '../../i18n/useText';
 import {saveFile} from '../../platform/files';
 import {countsAs, type Queued} from '../../sync/outbox';
@@ -39,7 +40,7 @@ function exportUnsent(queue: readonly Queued[], day: string) {
 function QueueList() {
   const t = useText();
   const {store} = useDevice();
-  const queue = useSyncExternalStore(store.subscribe, () => store.queue);
+  const queue = useStoreValue(store, () => store.queue);
   const rows = useMemo(() => {
     const sections = {
       parked: queue.filter(queued => queued.status === 'parked'),

@@ -56,7 +56,7 @@ export const ProductGrid = memo(function ProductGrid(props: ProductGridProps) {
       keyExtractor={String}
       getItemLayout={(_, index) => ({index, length: rowHeight, offset: index * rowHeight})}
       initialNumToRender={4}
-      windowSize={2}
+      windowSize={1.5}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow px-4 pb-36 pt-2"
       ListEmptyComponent={<Empty icon="package-variant" message={t(emptiness)} />}

@@ -7,13 +7,14 @@ import {
   type OrderLine,
   type Product,
 } from '@pos/core';
-import {memo, useSyncExternalStore} from 'react';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {StockBadge} from '../../../components/StockBadge';
 import {Tappable} from '../../../components/Tappable';
 import {Txt} from '../../../components/Txt';
 import {useDevice} from '../../../context/DeviceContext';
 import {useAppSelector} from '../../../features/hooks';
+import {useStoreValue} from '../../../hooks/useStoreValue';
 import {translate} from '../../../i18n/useText';
 import type {DeviceStore} from '../../../sync/deviceStore';
 import {priceAt} from '../useCartActions';
@@ -41,7 +42,7 @@ export const ProductTile = memo(function ProductTile(props: ProductTileProps) {
   const addedMilli = useAppSelector(({cart}) =>
     sum(cart.add, (line: OrderLine) => (line.productId === product.id ? line.qtyMilli : 0)),
   );
-  const stockMilli = useSyncExternalStore(store.subscribe, () => {
+  const stockMilli = useStoreValue(store, () => {
     if (!product.tracked) return null;
     const levelOf = (id: string) => store.get('stock', stockId(store.position.outletId ?? '', id));
     return sum(visibleVariants(product), ({id}) => levelOf(id)?.qtyMilli ?? 0);
@@ -50,25 +51,20 @@ export const ProductTile = memo(function ProductTile(props: ProductTileProps) {
   return (
     <Tappable
       onPress={() => onTap(product)}
-      className={`flex-1 justify-between rounded-2xl border p-3 ${border} ${marked ? 'bg-brand/20' : 'bg-card'}`}>
-      <Txt numberOfLines={2} className="font-bold leading-5">
+      className={`flex-1 rounded-2xl border p-3 ${border} ${marked ? 'bg-brand/20' : 'bg-card'}`}>
+      <Txt numberOfLines={2} className="mb-auto font-bold leading-5">
         {product.name}
       </Txt>
-      <View>
-        <Txt look="money" tone="brandInk" numberOfLines={1}>
-          {priceText(store, levelId, product)}
-        </Txt>
-        <View className="min-h-6 flex-row items-center gap-1">
-          {stockMilli !== null && <StockBadge qtyMilli={stockMilli} />}
-          {addedMilli > 0 && (
-            <Txt
-              look="small"
-              tone="white"
-              className="ml-auto rounded-lg bg-brand px-1.5 font-black">
-              ×{formatQuantity(addedMilli)}
-            </Txt>
-          )}
-        </View>
+      <Txt look="money" tone="brandInk" numberOfLines={1}>
+        {priceText(store, levelId, product)}
+      </Txt>
+      <View className="min-h-6 flex-row items-center gap-1">
+        {stockMilli !== null && <StockBadge qtyMilli={stockMilli} />}
+        {addedMilli > 0 && (
+          <Txt look="small" tone="white" className="ml-auto rounded-lg bg-brand px-1.5 font-black">
+            ×{formatQuantity(addedMilli)}
+          </Txt>
+        )}
       </View>
     </Tappable>
   );

@@ -1,15 +1,16 @@
 import {billsOf, changeGiven, formatRupiah, lastBillOf, saleSlip, slipText} from '@pos/core';
-import {lazy, Suspense, useEffect, useState} from 'react';
+import {lazy, Suspense, useState} from 'react';
 import {View} from 'react-native';
 import {IconButton} from '../../../components/Button';
 import {CARD} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
+import {showFailure} from '../../../components/notices';
 import {Txt} from '../../../components/Txt';
 import {usePress} from '../../../hooks/usePress';
 import {usePrint} from '../../../hooks/usePrint';
 import {useFiledRecord} from '../../../hooks/useRecords';
-import {useSaleFile} from '../../../hooks/useSaleFiles';
 import {useText} from '../../../i18n/useText';
+import {loadSaleFile} from '../../../services/saleFiles';
 import {share} from '../../../utils/share';
 import {PrintsWaiting} from '../../printer/components/PrintsWaiting';
 import {SlipAction} from './SlipAction';
@@ -19,20 +20,19 @@ const ReceiptSheet = lazy(async () => ({default: (await import('./ReceiptSheet')
 /** The change and receipt of the sale just made. It is not modal, so the next sale can start. */
 export function SaleDone({saleId, onDismiss}: {saleId: string; onDismiss: () => void}) {
   const t = useText();
-  const {contextFor} = usePress();
-  const {afterSale, newReceipt} = usePrint();
-  const file = useSaleFile(saleId).currentData;
-  const sale = file?.sale;
-  const order = useFiledRecord('order', sale?.orderId ?? '');
+  const press = usePress();
+  const {newReceipt} = usePrint();
+  const sale = useFiledRecord('sale', saleId);
   const [showingReceipt, setShowingReceipt] = useState(false);
 
-  useEffect(() => {
-    if (sale && order !== undefined) afterSale(sale, order !== null);
-  }, [sale, order, afterSale]);
-
-  if (!file || !sale) return null;
+  if (!sale) return null;
   const bill = lastBillOf(sale);
   const {payments, total} = billsOf(sale)[bill ?? 0] ?? sale;
+  const shareReceipt = () =>
+    loadSaleFile(press, saleId).then(
+      file => share(slipText(saleSlip(file, press.contextFor(sale.outletId), {bill}))),
+      showFailure,
+    );
   return (
     <View role="status" className={`${CARD} gap-2 p-3 shadow-lg`}>
       <View className="flex-row items-center gap-3 pl-1">
@@ -66,7 +66,7 @@ export function SaleDone({saleId, onDismiss}: {saleId: string; onDismiss: () => 
         <SlipAction
           icon="share-variant-outline"
           label={t('common.share')}
-          onPress={() => void share(slipText(saleSlip(file, contextFor(sale.outletId), {bill})))}
+          onPress={() => void shareReceipt()}
         />
       </View>
       <PrintsWaiting />
