@@ -53,7 +53,7 @@ test('two forms that each hold the whole product merge, since only changes are s
   });
 });
 
-test('15,000 products are pulled, and the last one scans offline after a restart', async () => {
+test('scenario 25: 15,000 products are pulled, and the last one scans offline after a restart', async () => {
   const {server, owner, anotherTill} = await openCafe();
   const withoutStock = miniMarket(15_000).replace('Cost,Stock', 'Note,Shelf');
   await catalogueRoutes(server.url, owner).import(withoutStock);

@@ -31,7 +31,7 @@ async function tradingCafe(...args: Parameters<typeof openCafe>) {
 
 const overview = ({server, owner}: Cafe) => expectOk<Overview>(server.url, 'GET /overview', owner);
 
-test('13: tax is the sum of each sale’s tax, in every report', async () => {
+test('scenario 13: tax is the sum of each sale’s tax, in every report', async () => {
   const cafe = await tradingCafe();
   const {till, range} = cafe;
   const product = await till.addProduct('Kopi', 12_345);
@@ -44,7 +44,7 @@ test('13: tax is the sum of each sale’s tax, in every report', async () => {
     expect((await report(cafe, type, range)).totals).toMatchObject(expected);
 });
 
-test('14: a renamed, repriced, moved and deleted product keeps its sales', async () => {
+test('scenario 14: a renamed, repriced, moved and deleted product keeps its sales', async () => {
   const cafe = await tradingCafe();
   const {till, range} = cafe;
   const categoryId = randomUUID();
@@ -64,7 +64,7 @@ test('14: a renamed, repriced, moved and deleted product keeps its sales', async
   expect((await report(cafe, 'category', range)).rows).toMatchObject([{label: 'Kopi'}]);
 });
 
-test('17: a day across outlets is each outlet’s own day', async () => {
+test('scenario 17: a day across outlets is each outlet’s own day', async () => {
   const cafe = await tradingCafe();
   const {server, owner, till} = cafe;
   const product = await till.addProduct('Kopi', 10_000);
@@ -111,37 +111,40 @@ test('17: a day across outlets is each outlet’s own day', async () => {
   ]);
 });
 
-test.each(['en', 'id'] as Language[])('23: text stays text in a CSV for %s', async language => {
-  const cafe = await tradingCafe();
-  const {till, range} = cafe;
-  await till.sell([till.line(await till.addProduct('Kopi "Aren", Café', 30_000), 1.5)]);
-  await till.sell([till.line(await till.addProduct('=1+1', 5000))]);
-  await till.do('shift.close', {shiftId: till.shiftId, countedCash: 145_000});
-  await till.sync();
+test.each(['en', 'id'] as Language[])(
+  'scenario 23: text stays text in a CSV for %s',
+  async language => {
+    const cafe = await tradingCafe();
+    const {till, range} = cafe;
+    await till.sell([till.line(await till.addProduct('Kopi "Aren", Café', 30_000), 1.5)]);
+    await till.sell([till.line(await till.addProduct('=1+1', 5000))]);
+    await till.do('shift.close', {shiftId: till.shiftId, countedCash: 145_000});
+    await till.sync();
 
-  const exported = async (type: ReportType) => {
-    const columns = layoutOf(type).columns.map(column => ({column, title: column}));
-    const csv = toCsv(
-      reportSheet(type, columns, await report(cafe, type, range), language),
-      language,
-    );
-    expect(csv.lastIndexOf('\uFEFF')).toBe(0);
-    const delimiter = language === 'id' ? ';' : ',';
-    return Papa.parse<object>(csv, {delimiter, header: true, skipEmptyLines: true}).data;
-  };
-  expect(await exported('product')).toMatchObject([
-    {label: 'Kopi "Aren", Café', total: '45000', qtyMilli: language === 'id' ? '1,5' : '1.5'},
-    {label: "'=1+1", cost: ''},
-    {label: 'Total', total: '50000'},
-  ]);
-  expect((await exported('shift'))[0]).toMatchObject({
-    difference: '-5000',
-    at: expect.stringMatching(/^\d{4}-\d\d-\d\d \d\d:\d\d:\d\d$/),
-  });
-  expect((await exported('day'))[0]).toMatchObject({
-    label: expect.stringMatching(/^\d{4}-\d\d-\d\d$/),
-  });
-});
+    const exported = async (type: ReportType) => {
+      const columns = layoutOf(type).columns.map(column => ({column, title: column}));
+      const csv = toCsv(
+        reportSheet(type, columns, await report(cafe, type, range), language),
+        language,
+      );
+      expect(csv.lastIndexOf('\uFEFF')).toBe(0);
+      const delimiter = language === 'id' ? ';' : ',';
+      return Papa.parse<object>(csv, {delimiter, header: true, skipEmptyLines: true}).data;
+    };
+    expect(await exported('product')).toMatchObject([
+      {label: 'Kopi "Aren", Café', total: '45000', qtyMilli: language === 'id' ? '1,5' : '1.5'},
+      {label: "'=1+1", cost: ''},
+      {label: 'Total', total: '50000'},
+    ]);
+    expect((await exported('shift'))[0]).toMatchObject({
+      difference: '-5000',
+      at: expect.stringMatching(/^\d{4}-\d\d-\d\d \d\d:\d\d:\d\d$/),
+    });
+    expect((await exported('day'))[0]).toMatchObject({
+      label: expect.stringMatching(/^\d{4}-\d\d-\d\d$/),
+    });
+  },
+);
 
 test('the further reports, read on a thread of their own', async () => {
   const cafe = await tradingCafe(await startTestServer({embedded: 'exclusive'}));

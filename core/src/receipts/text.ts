@@ -54,7 +54,7 @@ export const slipText = (slip: Slip) =>
     .join('\n');
 
 const LOOKALIKES: [RegExp, string][] = [
-  [/[\u0300-\u036f\u200b-\u200d\ufe0f]/g, ''],
+  [/[\u0300-\u036f]|[\u200b-\u200d]|\ufe0f/g, ''],
   [/[\u2010-\u2015\u2212]/g, '-'],
   [/[\u2018\u2019]/g, "'"],
   [/[\u201c\u201d]/g, '"'],
