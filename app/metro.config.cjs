@@ -15,6 +15,8 @@ function resolveRequest(context, name, platform) {
 }
 
 const config = mergeConfig(getDefaultConfig(__dirname), {
+  // Checkouts share one cache folder, and what is cached holds absolute paths.
+  cacheVersion: repository,
   watchFolders: [packages, path.join(repository, 'core')],
   resolver: {
     resolveRequest,
